@@ -1,0 +1,23 @@
+const NON_ASCII_CHARACTER = /[^ -~]/;
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+const INVISIBLE_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]/g;
+const APOSTROPHES = /[\u2018\u2019\u201b\u02bc\u2032\u00b4]/g;
+const QUOTATION_MARKS = /[\u201c-\u201f]/g;
+const DASHES = /[\u2010-\u2015\u2212]/g;
+
+function foldNonAsciiCharacters(text: string): string {
+  return text
+    .replace(APOSTROPHES, "'")
+    .normalize('NFKD')
+    .replace(COMBINING_MARKS, '')
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(QUOTATION_MARKS, '"')
+    .replace(DASHES, '-')
+    .replace(/\s/g, ' ');
+}
+
+/** Removes differences in case, accents, apostrophe, quote and dash style, and whitespace. */
+export function foldText(text: string): string {
+  const foldedText = NON_ASCII_CHARACTER.test(text) ? foldNonAsciiCharacters(text) : text;
+  return foldedText.toLowerCase().replaceAll('`', "'").replace(/ {2,}/g, ' ').trim();
+}
