@@ -1,0 +1,51 @@
+import type { Article } from '@dollar-docket/domain/articles/article';
+import type { UnscoredStory } from '@dollar-docket/domain/stories/story';
+import type { Generated, Kysely } from 'kysely';
+
+interface StoriesTable {
+  id: string;
+  content: UnscoredStory;
+  publishedAt: Date;
+  /**
+   * Unique, and assigned again on every change of the story or of one of its articles. Only the
+   * holder of the ingestion lock writes, so values become visible in increasing order.
+   */
+  changeSequence: Generated<number>;
+}
+
+interface ArticlesTable extends Article {
+  /** The hash of `url`, which can exceed the size limit of an index entry. */
+  id: string;
+  storyId: string;
+  /** The order in which articles were assigned to stories. */
+  sequence: Generated<number>;
+  /** The time at which the current headline was stored. A correction updates it. */
+  ingestedAt: Date;
+}
+
+interface IngestedFilesTable {
+  fileTime: Date;
+  recordCount: number;
+  invalidRecordCount: number;
+  articleCount: number;
+  ingestedAt: Date;
+}
+
+/** Has exactly one row, which all instances share. */
+interface IngestionStateTable {
+  /** The end of the last ingestion run that read a file. */
+  lastIngestedAt: Date | null;
+  consecutiveFailureCount: number;
+  /** No instance sends a request to the aggregator before this time. */
+  retryAt: Date | null;
+}
+
+/** Names are camelCase here and snake_case in PostgreSQL. */
+export interface Tables {
+  stories: StoriesTable;
+  articles: ArticlesTable;
+  ingestedFiles: IngestedFilesTable;
+  ingestionState: IngestionStateTable;
+}
+
+export type Database = Kysely<Tables>;

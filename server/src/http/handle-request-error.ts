@@ -1,0 +1,31 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { STATUS_CODES } from 'node:http';
+
+import { isDatabaseUnavailableError } from '../database/unavailable-error';
+
+const UNAVAILABLE_RETRY_AFTER_SECONDS = 30;
+
+/** Sends the body that all error responses share: `{statusCode, error, message}`. */
+export function sendError(reply: FastifyReply, statusCode: number, message: string): FastifyReply {
+  return reply
+    .code(statusCode)
+    .header('cache-control', 'no-store')
+    .send({ statusCode, error: STATUS_CODES[statusCode], message });
+}
+
+/** Returns the message of a client error. Logs any other error and hides its details. */
+export function handleRequestError(
+  error: FastifyError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+): FastifyReply {
+  if (error.statusCode !== undefined && error.statusCode < 500) {
+    return sendError(reply, error.statusCode, error.message);
+  }
+  const { method, routeOptions } = request;
+  request.log.error({ err: error, method, route: routeOptions.url }, 'request failed');
+  if (!isDatabaseUnavailableError(error)) return sendError(reply, 500, 'unexpected error');
+
+  reply.header('retry-after', UNAVAILABLE_RETRY_AFTER_SECONDS);
+  return sendError(reply, 503, 'database is unavailable');
+}

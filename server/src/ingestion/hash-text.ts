@@ -1,0 +1,8 @@
+import { hash } from 'node:crypto';
+
+const HASH_LENGTH = 16;
+
+/** Returns the first 64 bits of the SHA-256 digest of `text`, in hexadecimal. */
+export function hashText(text: string): string {
+  return hash('sha256', text).slice(0, HASH_LENGTH);
+}
