@@ -1,6 +1,6 @@
 import { getDomain } from 'tldts';
 
-import type { OutletIdentity } from '../headlines/sanitize-headline';
+import type { OutletIdentity } from '../headlines/strip-outlet-name';
 import type { Article } from './article';
 
 /** Private suffixes count, so two sites on one blog host are two outlets. */

@@ -1,6 +1,22 @@
 import type { CategoryKey } from './category';
-import { buildKeywordIndex, findKeywordMatches } from './keyword-index';
+import { isForeignStory, REGION_KEYWORD_LISTS } from './foreign-story';
+import { buildKeywordIndex, findKeywordMatches, type KeywordMatch } from './keyword-index';
 import { collectKeywordLists, findMatchingRule, type KeywordRuleSet } from './keyword-rule';
+import { BENEFITS_RULES } from './keywords/benefits';
+import { BRIBERY_RULES } from './keywords/bribery';
+import { CELEBRITY_HOMES_RULES } from './keywords/celebrity-homes';
+import { CRYPTO_RULES } from './keywords/crypto';
+import { HEALTHCARE_RULES } from './keywords/healthcare';
+import { INVESTMENT_PONZI_RULES } from './keywords/investment-ponzi';
+import { LAUNDERING_SANCTIONS_RULES } from './keywords/laundering-sanctions';
+import { MNA_RULES } from './keywords/mna';
+import { PROMOTION_RULES } from './keywords/promotions';
+import { RATES_RULES } from './keywords/rates';
+import { REFUNDS_RULES } from './keywords/refunds';
+import { SCAM_ALERTS_RULES } from './keywords/scam-alerts';
+import { TAX_CHANGES_RULES } from './keywords/tax-changes';
+import { TAX_CUSTOMS_RULES } from './keywords/tax-customs';
+import { TECH_AI_RULES } from './keywords/tech-ai';
 import { tokenizeHeadline } from './tokenize-headline';
 
 export type HeadlineDropReason = 'off_topic' | 'promotional' | 'foreign';
@@ -9,62 +25,62 @@ export type Categorization =
   | { status: 'categorized'; category: CategoryKey; matchedKeywords: string[] }
   | { status: 'dropped'; reason: HeadlineDropReason };
 
-const FRAUD = 'fraud*, defraud*, scheme, theft, stole*, steal*, false claims, kickback';
-
-const RULE_SETS: [CategoryKey, KeywordRuleSet][] = [
-  ['tax_customs', { rules: [{ required: ['tax, customs, IRS', `${FRAUD}, evasion, evad*`] }] }],
-  ['healthcare', { rules: [{ required: ['medicare, medicaid, health care, healthcare', FRAUD] }] }],
-  ['benefits', { rules: [{ required: ['SNAP, unemployment, covid, PPP, benefit', FRAUD] }] }],
-  [
-    'investment_ponzi',
-    {
-      rules: [
-        { required: ['ponzi, insider trading'] },
-        { required: ['investor, investment, securities', FRAUD] },
-      ],
-    },
-  ],
-  ['crypto', { rules: [{ required: ['crypto*, bitcoin', `${FRAUD}, scam*, launder*`] }] }],
-  [
-    'laundering_sanctions',
-    { rules: [{ required: ['launder*'] }, { required: ['sanctions', 'US, treasury, OFAC'] }] },
-  ],
-  ['bribery', { rules: [{ required: ['brib*, embezzl*, kickback, public corruption'] }] }],
-  ['scam_alerts', { rules: [{ required: ['scam, scammer, elder fraud'] }] }],
-  ['tax_changes', { rules: [{ required: ['IRS, tax credit|cut|bracket|law|bill'] }] }],
-  [
-    'rates',
-    {
-      rules: [
-        { required: ['mortgage|savings|CD|interest rate'] },
-        { required: ['Fed', 'rate, inflation'] },
-      ],
-    },
-  ],
-  ['refunds', { rules: [{ required: ['refund, rebate, $ settlement'] }] }],
-  ['tech_ai', { rules: [{ required: ['AI, startup', 'raises $, IPO, acquire, funding round'] }] }],
-  ['mna', { rules: [{ required: ['merger, acquisition, acquire, takeover bid'] }] }],
-  [
-    'celebrity_homes',
-    { rules: [{ required: ['lists, sells, buys', 'mansion, penthouse, home', '$'] }] },
-  ],
+/** The order of `CATEGORY_KEYS`, except that `tech_ai` precedes the more general `mna`. */
+const RULE_SETS_BY_PRIORITY: [CategoryKey, KeywordRuleSet][] = [
+  ['tax_customs', TAX_CUSTOMS_RULES],
+  ['healthcare', HEALTHCARE_RULES],
+  ['benefits', BENEFITS_RULES],
+  ['investment_ponzi', INVESTMENT_PONZI_RULES],
+  ['crypto', CRYPTO_RULES],
+  ['laundering_sanctions', LAUNDERING_SANCTIONS_RULES],
+  ['bribery', BRIBERY_RULES],
+  ['scam_alerts', SCAM_ALERTS_RULES],
+  ['tax_changes', TAX_CHANGES_RULES],
+  ['rates', RATES_RULES],
+  ['refunds', REFUNDS_RULES],
+  ['tech_ai', TECH_AI_RULES],
+  ['mna', MNA_RULES],
+  ['celebrity_homes', CELEBRITY_HOMES_RULES],
 ];
 
-const KEYWORD_INDEX = buildKeywordIndex(
-  RULE_SETS.flatMap(([, ruleSet]) => collectKeywordLists(ruleSet)),
-);
+const KEYWORD_INDEX = buildKeywordIndex([
+  ...RULE_SETS_BY_PRIORITY.flatMap(([, ruleSet]) => collectKeywordLists(ruleSet)),
+  ...collectKeywordLists(PROMOTION_RULES),
+  ...REGION_KEYWORD_LISTS,
+]);
 
-/** Returns the first category in priority order with a rule that `headline` satisfies. */
+/** Returns the matched substrings in headline order, joining those that overlap or are adjacent. */
+function listMatchedKeywords(headline: string, matches: KeywordMatch[]): string[] {
+  const ranges: KeywordMatch[] = [];
+  for (const match of [...matches].sort((first, second) => first.startIndex - second.startIndex)) {
+    const previous = ranges.at(-1);
+    if (previous === undefined || match.startIndex > previous.endIndex + 1)
+      ranges.push({ ...match });
+    else previous.endIndex = Math.max(previous.endIndex, match.endIndex);
+  }
+  return [...new Set(ranges.map((range) => headline.slice(range.startIndex, range.endIndex)))];
+}
+
+/**
+ * Returns the first category in priority order with a rule that the sanitized `headline` satisfies.
+ * The outlet's lower-case `hostname` only helps to decide whether the story concerns the US.
+ */
 export function categorizeHeadline(headline: string, hostname: string): Categorization {
   const matches = findKeywordMatches(KEYWORD_INDEX, tokenizeHeadline(headline));
-  for (const [category, ruleSet] of RULE_SETS) {
+  for (const [category, ruleSet] of RULE_SETS_BY_PRIORITY) {
     const rule = findMatchingRule(ruleSet, matches);
     if (rule === undefined) continue;
-    if (/\.(?:uk|in|au|nz|ng)$/.test(hostname)) return { status: 'dropped', reason: 'foreign' };
-    const matchedKeywords = rule.required.map((list) =>
-      headline.slice(matches.get(list)?.startIndex, matches.get(list)?.endIndex),
-    );
-    return { status: 'categorized', category, matchedKeywords };
+    if (findMatchingRule(PROMOTION_RULES, matches))
+      return { status: 'dropped', reason: 'promotional' };
+    if (isForeignStory(category, matches, hostname))
+      return { status: 'dropped', reason: 'foreign' };
+
+    const ruleMatches = rule.required.flatMap((list) => matches.get(list) ?? []);
+    return {
+      status: 'categorized',
+      category,
+      matchedKeywords: listMatchedKeywords(headline, ruleMatches),
+    };
   }
   return { status: 'dropped', reason: 'off_topic' };
 }

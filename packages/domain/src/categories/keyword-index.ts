@@ -1,4 +1,4 @@
-import type { HeadlineToken } from './tokenize-headline';
+import { TOKEN_CLASSES, type HeadlineToken } from './tokenize-headline';
 
 /**
  * Comma-separated phrases, any one of which matches. Within a phrase:
@@ -6,7 +6,8 @@ import type { HeadlineToken } from './tokenize-headline';
  * - `SNAP` and `Fed` contain a capital, so they match only as written or in all capitals.
  * - `launder*` matches every word with that prefix.
  * - `tax fraud|evasion` offers alternatives for one word.
- * - `$` matches a dollar amount, and `%` a percentage.
+ * - `$` matches a dollar amount, `¤` an amount in another currency, `%` a percentage, `#` a number
+ *   and `@` a capitalized word.
  */
 export type KeywordList = string;
 
@@ -18,92 +19,92 @@ export interface KeywordMatch {
 
 export type KeywordMatches = ReadonlyMap<KeywordList, KeywordMatch>;
 
-interface WordPattern {
-  words: Set<string>;
-  prefixes: string[];
-}
-
-interface Phrase {
-  patterns: WordPattern[];
+/** A trie with one edge per keyword of a phrase. */
+export interface KeywordIndex {
+  /** The lists with a phrase that ends at this node. */
   lists: KeywordList[];
+  children: Map<string, KeywordIndex>;
+  /** The prefix keywords among `children`, by their first `MIN_PREFIX_LENGTH` characters. */
+  prefixes: Map<string, string[]>;
 }
 
-/** Phrases by the first `INDEX_KEY_LENGTH` characters of their first word. */
-export type KeywordIndex = ReadonlyMap<string, Phrase[]>;
+const MIN_PREFIX_LENGTH = 4;
+const VALID_KEYWORD = new RegExp(
+  `^(?:[A-Za-z\\d&]+|[a-z]{${MIN_PREFIX_LENGTH},}\\*|'s|[${TOKEN_CLASSES.join('')}])$`,
+);
 
-const INDEX_KEY_LENGTH = 4;
-const VALID_KEYWORD = new RegExp(`^(?:[A-Za-z\\d&]+|[a-z]{${INDEX_KEY_LENGTH},}\\*|[$%£€₹₦¥₱])$`);
-
-function getIndexKey(word: string): string {
-  return word.slice(0, INDEX_KEY_LENGTH);
+function createNode(): KeywordIndex {
+  return { lists: [], children: new Map(), prefixes: new Map() };
 }
 
-function listWordForms(keyword: string): string[] {
-  if (keyword !== keyword.toLowerCase()) return [keyword, keyword.toUpperCase()];
+function listKeywordForms(keyword: string): string[] {
+  if (!VALID_KEYWORD.test(keyword)) throw new Error(`keyword="${keyword}" cannot match any token`);
+  if (/[A-Z]/.test(keyword)) return [keyword, keyword.toUpperCase()];
+  if (!/^[a-z]{2,}$/.test(keyword)) return [keyword];
   return [keyword, /(?:x|ss|ch|sh)$/.test(keyword) ? `${keyword}es` : `${keyword}s`];
 }
 
-function parseWordPattern(source: string): WordPattern {
-  const pattern: WordPattern = { words: new Set(), prefixes: [] };
-  for (const keyword of source.split('|')) {
-    if (!VALID_KEYWORD.test(keyword)) {
-      throw new Error(`keyword="${keyword}" in "${source}" cannot match a headline token`);
-    }
-    if (keyword.endsWith('*')) pattern.prefixes.push(keyword.slice(0, -1));
-    else for (const form of listWordForms(keyword)) pattern.words.add(form);
+function getOrCreateChild(node: KeywordIndex, form: string): KeywordIndex {
+  const existingChild = node.children.get(form);
+  if (existingChild !== undefined) return existingChild;
+
+  const child = createNode();
+  node.children.set(form, child);
+  if (form.endsWith('*')) {
+    const prefixKey = form.slice(0, MIN_PREFIX_LENGTH);
+    node.prefixes.set(prefixKey, [...(node.prefixes.get(prefixKey) ?? []), form.slice(0, -1)]);
   }
-  return pattern;
+  return child;
 }
 
-function parsePhrases(lists: Iterable<KeywordList>): Phrase[] {
-  const phrasesBySource = new Map<string, Phrase>();
+function insertPhrase(
+  node: KeywordIndex,
+  [word, ...remainingWords]: string[],
+  list: KeywordList,
+): void {
+  if (word === undefined) {
+    node.lists.push(list);
+    return;
+  }
+  for (const form of new Set(word.split('|').flatMap(listKeywordForms))) {
+    insertPhrase(getOrCreateChild(node, form), remainingWords, list);
+  }
+}
+
+/** Throws for a keyword that no token can match, such as one with a hyphen. */
+export function buildKeywordIndex(lists: KeywordList[]): KeywordIndex {
+  const root = createNode();
   for (const list of new Set(lists)) {
-    for (const source of list.trim().split(/\s*,\s*/)) {
-      const patterns = source.split(/\s+/).map(parseWordPattern);
-      const phrase = phrasesBySource.get(source) ?? { patterns, lists: [] };
-      phrase.lists.push(list);
-      phrasesBySource.set(source, phrase);
-    }
+    for (const phrase of list.split(',')) insertPhrase(root, phrase.trim().split(/\s+/), list);
   }
-  return [...phrasesBySource.values()];
-}
-
-export function buildKeywordIndex(lists: Iterable<KeywordList>): KeywordIndex {
-  const index = new Map<string, Phrase[]>();
-  for (const phrase of parsePhrases(lists)) {
-    const { words = [], prefixes = [] } = phrase.patterns[0] ?? {};
-    const keys = [...words, ...prefixes].map((word) => getIndexKey(word.toLowerCase()));
-    for (const key of new Set(keys)) index.set(key, [...(index.get(key) ?? []), phrase]);
-  }
-  return index;
-}
-
-function matchesToken({ words, prefixes }: WordPattern, token: HeadlineToken | undefined): boolean {
-  if (token === undefined) return false;
-  return (
-    words.has(token.word) ||
-    words.has(token.casedWord) ||
-    prefixes.some((prefix) => token.word.startsWith(prefix))
-  );
+  return root;
 }
 
 /** Returns each list's first match in `tokens`, and the longest of those that start together. */
 export function findKeywordMatches(index: KeywordIndex, tokens: HeadlineToken[]): KeywordMatches {
   const matches = new Map<KeywordList, KeywordMatch>();
-  tokens.forEach(({ word, startIndex }, tokenIndex) => {
-    for (const { patterns, lists } of index.get(getIndexKey(word)) ?? []) {
-      if (
-        !patterns.every((pattern, offset) => matchesToken(pattern, tokens[tokenIndex + offset]))
-      ) {
-        continue;
-      }
-      const endIndex = tokens[tokenIndex + patterns.length - 1]?.endIndex ?? startIndex;
-      for (const list of lists) {
-        const previous = matches.get(list);
-        const isLonger = previous?.startIndex === startIndex && endIndex > previous.endIndex;
-        if (previous === undefined || isLonger) matches.set(list, { startIndex, endIndex });
-      }
+
+  function visitNode(node: KeywordIndex | undefined, startIndex: number, tokenIndex: number): void {
+    if (node === undefined) return;
+    for (const list of node.lists) {
+      const endIndex = tokens[tokenIndex - 1]?.endIndex ?? startIndex;
+      const match = matches.get(list);
+      if (match === undefined) matches.set(list, { startIndex, endIndex });
+      else if (match.startIndex === startIndex) match.endIndex = Math.max(match.endIndex, endIndex);
     }
-  });
+
+    const token = tokens[tokenIndex];
+    if (token === undefined || node.children.size === 0) return;
+    const { word, casedWord, tokenClass } = token;
+    visitNode(node.children.get(word), startIndex, tokenIndex + 1);
+    if (casedWord !== word) visitNode(node.children.get(casedWord), startIndex, tokenIndex + 1);
+    if (tokenClass !== null) visitNode(node.children.get(tokenClass), startIndex, tokenIndex + 1);
+    for (const prefix of node.prefixes.get(word.slice(0, MIN_PREFIX_LENGTH)) ?? []) {
+      if (word.startsWith(prefix))
+        visitNode(node.children.get(`${prefix}*`), startIndex, tokenIndex + 1);
+    }
+  }
+
+  tokens.forEach((token, tokenIndex) => visitNode(index, token.startIndex, tokenIndex));
   return matches;
 }

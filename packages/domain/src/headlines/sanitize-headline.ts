@@ -1,18 +1,26 @@
+import { stripOutletName, type OutletIdentity } from './strip-outlet-name';
 import { sanitizeText } from './sanitize-text';
 
-export interface OutletIdentity {
-  outletName: string;
-  hostname: string;
-}
+const EDITORIAL_LABELS =
+  'exclusive|breaking(?: news)?|just in|developing|scoop|update(?:d| \\d+)?|watch(?: live)?|video|' +
+  'photos|listen|live(?: updates)?|first on \\w+';
+const EDITORIAL_PREFIX = new RegExp(
+  String.raw`^(?:(?:${EDITORIAL_LABELS})(?: ?[:|] ?| [-\u2013\u2014] ))+`,
+  'i',
+);
+/** Wire services attach an upper-case label with a bare hyphen: "UPDATE 2-Acme to buy Globex". */
+const WIRE_PREFIX =
+  /^(?:(?:UPDATE \d+|WRAPUP \d+|EXCLUSIVE|Exclusive|CORRECTED|REFILE|RPT|BRIEF)-(?=[A-Z]))+/;
 
-/** Returns `title` as plain text without the outlet suffix and editorial prefixes. */
+/** GDELT may put spaces around punctuation: "$3 . 5 million", "$250 , 000", "Acme , Globex". */
+const SPACED_NUMBER_SEPARATOR = /(?<=\d) (\.(?= \d)|,(?= \d{3}\b)) /g;
+const SPACE_BEFORE_PUNCTUATION = / (?=[,.:;?!%](?: |$))/g;
+
+/** Returns `title` as plain text without the outlet's name and editorial prefixes. */
 export function sanitizeHeadline(title: string, outlet: OutletIdentity): string {
-  const headline = ` ${sanitizeText(title)}`;
-  const suffix = [` - ${outlet.outletName}`, ` | ${outlet.outletName}`].find((candidate) =>
-    headline.endsWith(candidate),
-  );
-  return headline
-    .slice(0, headline.length - (suffix?.length ?? 0))
-    .replace(/^ exclusive ?[|:]/i, '')
-    .trim();
+  return stripOutletName(sanitizeText(title), outlet)
+    .replace(SPACED_NUMBER_SEPARATOR, '$1')
+    .replace(SPACE_BEFORE_PUNCTUATION, '')
+    .replace(WIRE_PREFIX, '')
+    .replace(EDITORIAL_PREFIX, '');
 }

@@ -1,6 +1,6 @@
 import { decodeHTMLStrict } from 'entities/decode';
 
-const HTML_FORMATTING_TAG = /<\/?(?:b|i|u|em|strong|span|sub|sup|cite)>/gi;
+const HTML_FORMATTING_TAG = /<\/?(?:a|b|i|u|em|strong|span|sub|sup|cite)(?: [a-z-]+=[^<>]*)?>/gi;
 /** Control and format characters other than whitespace, lone surrogates, and U+FFFD. */
 const UNPRINTABLE_CHARACTER = /(?![\t-\r])[\p{Cc}\p{Cf}\p{Cs}\ufffd]/gu;
 const IRREGULAR_WHITESPACE = /\s{2,}|[^\S ]/g;

@@ -1,0 +1,28 @@
+import type { KeywordRuleSet } from '../keyword-rule';
+import {
+  CONSUMER_WARNING,
+  CRYPTOCURRENCY,
+  FRAUD,
+  MONEY,
+  PROSECUTION,
+  THEFT,
+} from './shared-vocabulary';
+
+const CRYPTO_CRIME = `${FRAUD}, ${THEFT}, heist, launder*, ponzi, phishing, pig butchering, drainer,
+  illicit, extort*, robbery, wash trading`;
+
+const LOSS = `hack, hacked, hacker, exploit, exploited, exploiter, drain*, breach, attacker, seize*,
+  seizure, forfeit*`;
+
+export const CRYPTO_RULES: KeywordRuleSet = {
+  rules: [
+    { required: [CRYPTOCURRENCY, CRYPTO_CRIME] },
+    { required: [CRYPTOCURRENCY, LOSS, MONEY] },
+    { required: [CRYPTOCURRENCY, PROSECUTION] },
+    { required: ['rug pull, crypto|cryptocurrency|bitcoin|defi hack|hacker|crime|criminal'] },
+    {
+      required: ['exchange, protocol, wallet, token, bridge', 'hack, hacked, exploit, drain*', '$'],
+    },
+  ],
+  excluded: [CONSUMER_WARNING],
+};

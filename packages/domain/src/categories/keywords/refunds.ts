@@ -1,0 +1,60 @@
+import type { KeywordRuleSet } from '../keyword-rule';
+import { MONEY } from './shared-vocabulary';
+
+const SETTLEMENT = `settle, settled, settlement, settling`;
+
+const PAYMENT = `${SETTLEMENT}, to|will|must pay, pays, secure, secured, recover, recovered, restitution,
+  payout, to return|repay`;
+
+const CLAIM_PROCESS = `eligib*, qualify, qualifies, payout, payment, check, deadline, you, your,
+  file|submit a claim, file|submit claim, to|can claim, claim up|form|cash, get paid|money|cash|up,
+  who get, owed, owe, compensation`;
+
+const RECIPIENT = `consumer, customer, user, owner, buyer, shopper, subscriber, member, worker,
+  employees, driver, taxpayer, resident, homeowner, renter, tenant, borrower, patient, passenger,
+  traveler, ratepayer, policyholder, cardholder, americans, families, household, seniors, importer`;
+
+const CONSUMER_PROTECTION = `class action, attorney|attorneys general, AG, AGs, FTC, CFPB, multistate,
+  states, labor department, department of labor, data breach, privacy, deceptive, deceiv*, mislead*,
+  misled, false advertising, overcharg*, junk|hidden|overdraft fee, subscription, price fixing|gouging,
+  wage, overtime, underpa*, robocall, recall*, defect*, opioid, talc, roundup, addiction, social media,
+  child|teen|user safety`;
+
+const PRIVATE_DISPUTE = `divorce, defamation, libel, wrongful death|conviction, sexual, sex, abuse,
+  harassment, patent, copyright, trademark, police, shooting, west bank, settler, israel*, palestin*,
+  debt settlement|collector, settle debt|my|your, card debt, stablecoin, false claims act, DEI`;
+
+const REFUND = `refund, refunded, refunding, rebate, reimburs*, money back`;
+
+export const REFUNDS_RULES: KeywordRuleSet = {
+  rules: [
+    {
+      required: [
+        'tariff|tax|IRS refund|rebate, refund|rebate|stimulus|relief|surplus|settlement check, stimulus payment, tariff dividend, back wages, unclaimed money|property|fund',
+      ],
+    },
+    {
+      required: [
+        REFUND,
+        `${RECIPIENT}, ${CONSUMER_PROTECTION}, eligib*, qualify, tariff, IRS, airline, million, billion`,
+      ],
+      excluded: ['steam, player, medicare, medicaid'],
+    },
+    {
+      required: [SETTLEMENT, CLAIM_PROCESS, `${MONEY}, ${CONSUMER_PROTECTION}, lawsuit, claim`],
+      excluded: [PRIVATE_DISPUTE],
+    },
+    { required: [PAYMENT, CONSUMER_PROTECTION, MONEY], excluded: [PRIVATE_DISPUTE] },
+    { required: [SETTLEMENT, RECIPIENT, MONEY], excluded: [PRIVATE_DISPUTE] },
+    {
+      required: [
+        SETTLEMENT,
+        'class action, FTC, CFPB, data breach, consumer, deceptive, multistate',
+      ],
+      excluded: [PRIVATE_DISPUTE],
+    },
+    { required: ['class action', CLAIM_PROCESS, MONEY] },
+    { required: ['settlement payment|payout|claim|deadline'], excluded: [PRIVATE_DISPUTE] },
+  ],
+  excluded: ['merger, acquisition, takeover'],
+};

@@ -1,0 +1,51 @@
+import type { KeywordRuleSet } from '../keyword-rule';
+import { MNA_RULES } from './mna';
+import { MONEY, STOCK_ADVICE } from './shared-vocabulary';
+
+const TECHNOLOGY = `AI, artificial intelligence, agentic, LLM, startup, start up, unicorn, tech,
+  software, saas, cloud, cyber, cybersecurity, fintech, insurtech, edtech, healthtech, chip, chipmaker,
+  semiconductor, robot*, humanoid, quantum, autonomous, self driving, app, analytics, neocloud,
+  openai, anthropic, xai, spacex, databricks, perplexity, mistral, deepseek, coreweave, cerebras,
+  stripe, waymo, anduril, nvidia`;
+
+/** Too broad for an acquisition, but typical of a company that raises venture capital. */
+const PRODUCT = `platform, security, data, digital, automat*, agent, technology, technologies, labs,
+  systems, computing, infrastructure, identity, satellite, space, spacecraft, drone, crypto, payment,
+  developer, valuation, to build|scale|expand|bring`;
+
+const FUNDRAISING = `raise|raised|raising|secure|land|nab|bag|close|snag $,
+  raise|raised|raising over|nearly|about|another|almost|around $, raise|raised|raising up|more to|than $,
+  raise|raised|raising funding|fund|capital|at, $ funding|round|raise|fundraise|seed, $ in funding`;
+
+const FUNDING_ROUND = `funding|seed|financing|investment round, seed|venture funding, pre seed,
+  $ series A|B|C|D|E|F|G, series A|B|C|D|E|F|G round|funding|financing, from|of stealth with`;
+
+const DONATION = `charity, donat*, donor, gofundme, fundraiser, campaign, PAC, PACs, gala, nonprofit,
+  midterm, election, kickstarter, bond, debt, loan`;
+
+export const TECH_AI_RULES: KeywordRuleSet = {
+  rules: [
+    { required: [TECHNOLOGY, FUNDRAISING], excluded: [DONATION] },
+    { required: [FUNDING_ROUND] },
+    { required: [FUNDRAISING, PRODUCT], excluded: [DONATION] },
+    {
+      required: [
+        TECHNOLOGY,
+        'IPO, IPOs, initial public offering, go|goes|going public, market|nasdaq debut, direct listing, SPAC',
+      ],
+    },
+    {
+      required: [
+        TECHNOLOGY,
+        '$ valuation, valued at, valuation of|to $, dollar valuation, unicorn status',
+        MONEY,
+      ],
+      excluded: ['stock, shares, market'],
+    },
+    ...MNA_RULES.rules.map(({ required, excluded = [] }) => ({
+      required: [TECHNOLOGY, ...required],
+      excluded: [...excluded, ...(MNA_RULES.excluded ?? [])],
+    })),
+  ],
+  excluded: [STOCK_ADVICE],
+};
