@@ -51,7 +51,7 @@ function getOutletName(outletIndex: number): string {
 }
 
 /** Returns one aggregator record per outlet that covers `story`, in date order. */
-export function createStoryRecords(story: SampleStory, options: SampleOptions): SampleRecord[] {
+function createStoryRecords(story: SampleStory, options: SampleOptions): SampleRecord[] {
   const { ageHours, firstOutlet, headlines, reprintCount = 0 } = story;
   const reprints = Array.from({ length: reprintCount }).flatMap(() => headlines.slice(0, 1));
   return [...headlines, ...reprints].map((title, index) => {

@@ -1,0 +1,27 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import { publishSample } from './news-publisher';
+
+let aggregator;
+
+beforeEach(() => {
+  vi.useFakeTimers();
+  aggregator = { addRecords: vi.fn(), addFile: vi.fn() };
+  publishSample(aggregator, 'http://127.0.0.1:4000');
+});
+afterEach(() => vi.useRealTimers());
+
+test('publishes a file every minute, even without a new story', () => {
+  vi.advanceTimersByTime(2 * millisecondsInMinute);
+
+  expect(aggregator.addFile.mock.calls.map(([, records]) => records)).toEqual([[], []]);
+});
+
+test('publishes a new story about Acme three minutes after startup', () => {
+  vi.advanceTimersByTime(3 * millisecondsInMinute);
+
+  expect(aggregator.addFile).toHaveBeenLastCalledWith(new Date(), [
+    expect.objectContaining({ title: expect.stringContaining('Acme') }),
+  ]);
+});
