@@ -2,6 +2,9 @@ import type { Article } from '@dollar-docket/domain/articles/article';
 import type { UnscoredStory } from '@dollar-docket/domain/stories/story';
 import type { Generated, Kysely } from 'kysely';
 
+import type { DeviceTables } from '../devices/device-tables';
+import type { NotificationTables } from '../notifications/notification-tables';
+
 interface StoriesTable {
   id: string;
   content: UnscoredStory;
@@ -23,16 +26,23 @@ interface ArticlesTable extends Article {
   ingestedAt: Date;
 }
 
-interface IngestedFilesTable {
+/** The outcome of the requests for one minute. A minute without a row is still pending. */
+interface AggregatorFilesTable {
   fileTime: Date;
-  recordCount: number;
-  invalidRecordCount: number;
-  articleCount: number;
-  ingestedAt: Date;
+  status: 'ingested' | 'absent' | 'failed';
+  recordCount: Generated<number>;
+  invalidRecordCount: Generated<number>;
+  articleCount: Generated<number>;
+  failureCount: Generated<number>;
+  /** Null unless `status` is 'failed'. */
+  retryAt: Date | null;
+  updatedAt: Date;
 }
 
 /** Has exactly one row, which all instances share. */
 interface IngestionStateTable {
+  /** The end of the last ingestion run. */
+  lastRunAt: Date | null;
   /** The end of the last ingestion run that read a file. */
   lastIngestedAt: Date | null;
   consecutiveFailureCount: number;
@@ -41,10 +51,10 @@ interface IngestionStateTable {
 }
 
 /** Names are camelCase here and snake_case in PostgreSQL. */
-export interface Tables {
+export interface Tables extends DeviceTables, NotificationTables {
   stories: StoriesTable;
   articles: ArticlesTable;
-  ingestedFiles: IngestedFilesTable;
+  aggregatorFiles: AggregatorFilesTable;
   ingestionState: IngestionStateTable;
 }
 

@@ -14,7 +14,7 @@ export const storiesMigration: Migration = {
       create table articles (
         id text primary key,
         story_id text not null references stories on delete cascade,
-        sequence bigint generated always as identity,
+        sequence bigint generated always as identity unique,
         url text not null,
         outlet_domain text not null,
         outlet_name text not null,
@@ -29,15 +29,19 @@ export const storiesMigration: Migration = {
       );
       create index on articles (story_id);
 
-      create table ingested_files (
+      create table aggregator_files (
         file_time timestamptz primary key,
-        record_count integer not null,
-        invalid_record_count integer not null,
-        article_count integer not null,
-        ingested_at timestamptz not null
+        status text not null check (status in ('ingested', 'absent', 'failed')),
+        record_count integer not null default 0,
+        invalid_record_count integer not null default 0,
+        article_count integer not null default 0,
+        failure_count integer not null default 0,
+        retry_at timestamptz check ((retry_at is not null) = (status = 'failed')),
+        updated_at timestamptz not null
       );
 
       create table ingestion_state (
+        last_run_at timestamptz,
         last_ingested_at timestamptz,
         consecutive_failure_count integer not null default 0,
         retry_at timestamptz
