@@ -8,15 +8,22 @@ export const NOTIFY_MODES = ['off', 'all', 'main', 'categories'] as const;
 
 export type NotifyMode = (typeof NOTIFY_MODES)[number];
 
+/** PostgreSQL returns a UUID in lower case, so ids are compared in that form. */
+const idSchema = z.guid().toLowerCase();
+
 /** The body of `PUT /device`. */
 export const deviceRegistrationSchema = z.object({
-  deviceId: z.guid(),
+  deviceId: idSchema,
   pushToken: z.string().regex(/^[!-~]{8,256}$/, 'expected 8 to 256 visible ASCII characters'),
   mode: z.enum(NOTIFY_MODES),
   categories: z.array(z.enum(CATEGORY_KEYS)).max(CATEGORY_KEYS.length),
   watches: z
-    .array(watchSchema.pick({ term: true, matchField: true }).extend({ id: z.guid() }))
-    .max(MAX_WATCH_COUNT),
+    .array(watchSchema.pick({ term: true, matchField: true }).extend({ id: idSchema }))
+    .max(MAX_WATCH_COUNT)
+    .refine(
+      (watches) => new Set(watches.map((watch) => watch.id)).size === watches.length,
+      'expected distinct ids',
+    ),
 });
 
 export type DeviceRegistration = z.infer<typeof deviceRegistrationSchema>;

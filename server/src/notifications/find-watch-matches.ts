@@ -1,0 +1,61 @@
+import type { StoryText } from '@dollar-docket/domain/stories/folded-story-text';
+import { createWatchMatcher } from '@dollar-docket/domain/watches/match-watch';
+import type { WatchCriteria } from '@dollar-docket/domain/watches/watch';
+
+import { getWatchIndexToken, listIndexTokens } from '../devices/watch-index-token';
+
+/** The texts of one story in one match field: its headlines, or the names of its sources. */
+export interface TextChange {
+  storyId: string;
+  changedAt: Date;
+  scannedTexts: string[];
+  currentTexts: string[];
+}
+
+export interface WatchMatch extends Pick<TextChange, 'storyId' | 'changedAt'> {
+  term: string;
+  indexToken: string;
+}
+
+interface IndexedChange extends Pick<TextChange, 'storyId' | 'changedAt'> {
+  scannedStory: StoryText;
+  addedStory: StoryText;
+}
+
+export type ChangeIndex = Map<string, IndexedChange[]>;
+
+/** Each text fills both fields that a matcher reads, so the result suits either match field. */
+function createStoryText(texts: readonly string[]): StoryText {
+  return { headline: '', sources: texts.map((text) => ({ name: text, headline: text, url: '' })) };
+}
+
+/** Maps each token of a text that has not been scanned to the stories that gained it. */
+export function buildChangeIndex(changes: readonly TextChange[]): ChangeIndex {
+  const changeIndex: ChangeIndex = new Map();
+  for (const { storyId, changedAt, scannedTexts, currentTexts } of changes) {
+    const addedTexts = currentTexts.filter((text) => !scannedTexts.includes(text));
+    const indexedChange = {
+      storyId,
+      changedAt,
+      scannedStory: createStoryText(scannedTexts),
+      addedStory: createStoryText(addedTexts),
+    };
+    for (const token of new Set(addedTexts.flatMap(listIndexTokens))) {
+      const tokenChanges = changeIndex.get(token) ?? [];
+      tokenChanges.push(indexedChange);
+      changeIndex.set(token, tokenChanges);
+    }
+  }
+  return changeIndex;
+}
+
+/** Returns the stories that match `criteria` for the first time, so no story matches twice. */
+export function findWatchMatches(changeIndex: ChangeIndex, criteria: WatchCriteria): WatchMatch[] {
+  const findMatchingSource = createWatchMatcher(criteria);
+  const indexToken = getWatchIndexToken(criteria);
+  return (changeIndex.get(indexToken) ?? [])
+    .filter(
+      (change) => findMatchingSource(change.addedStory) && !findMatchingSource(change.scannedStory),
+    )
+    .map(({ storyId, changedAt }) => ({ term: criteria.term, indexToken, storyId, changedAt }));
+}
