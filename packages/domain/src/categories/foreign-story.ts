@@ -1,6 +1,6 @@
-import type { CategoryKey } from './category';
+import { CATEGORIES, type CategoryKey } from './category';
 import type { KeywordMatches } from './keyword-index';
-import { FOREIGN_PARTY, SANCTIONED_COUNTRY } from './keywords/other-countries';
+import { FOREIGN_PARTY, GLOBAL_CRYPTO_CASE, SANCTIONED_COUNTRY } from './keywords/other-countries';
 import { DOLLAR_AMOUNT } from './keywords/shared-vocabulary';
 import { US_COMPANY, US_PARTY } from './keywords/united-states';
 import { getOutletRegion } from './outlet-region';
@@ -10,6 +10,7 @@ export const REGION_KEYWORD_LISTS = [
   US_COMPANY,
   FOREIGN_PARTY,
   SANCTIONED_COUNTRY,
+  GLOBAL_CRYPTO_CASE,
   DOLLAR_AMOUNT,
 ];
 
@@ -19,14 +20,22 @@ export function isForeignStory(
   matches: KeywordMatches,
   hostname: string,
 ): boolean {
-  const outletRegion = getOutletRegion(hostname);
-  if (outletRegion === 'us_government' || matches.has(US_PARTY)) return false;
+  if (matches.has(US_PARTY)) return false;
+  const isBigMoney = CATEGORIES[category].group === 'big_money';
+  if (isBigMoney && matches.has(US_COMPANY)) return false;
+  if (category === 'crypto' && matches.has(GLOBAL_CRYPTO_CASE)) return false;
 
-  const isDeal = category === 'mna' || category === 'tech_ai';
-  if (isDeal && matches.has(US_COMPANY)) return false;
+  const outletRegion = getOutletRegion(hostname);
+  if (outletRegion === 'us_government') return false;
   if (matches.has(FOREIGN_PARTY)) return true;
-  if (category === 'crypto') return false;
   if (matches.has(SANCTIONED_COUNTRY)) return category !== 'laundering_sanctions';
-  if (category === 'celebrity_homes' && matches.has(DOLLAR_AMOUNT)) return false;
-  return outletRegion === 'foreign' && !matches.has(US_COMPANY);
+  if (outletRegion === 'unknown' || matches.has(US_COMPANY)) return false;
+
+  // The headline names no country. Deals and crypto cases are reported worldwide, whereas an
+  // outlet's unqualified tax, rate or court story is about its home country.
+  const isGlobalTopic = isBigMoney || category === 'crypto';
+  const hasDollarAmount = matches.has(DOLLAR_AMOUNT);
+  return outletRegion === 'international'
+    ? !(isGlobalTopic || hasDollarAmount)
+    : !(isGlobalTopic && hasDollarAmount);
 }

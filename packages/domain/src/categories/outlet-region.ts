@@ -1,36 +1,52 @@
-export type OutletRegion = 'us_government' | 'foreign' | 'unknown';
+/**
+ * - `foreign`: the outlet writes for readers in another country.
+ * - `international`: it covers the US too, but leaves its home country unnamed in headlines.
+ */
+export type OutletRegion = 'us_government' | 'international' | 'foreign' | 'unknown';
 
 const US_GOVERNMENT_SUFFIX = /\.(?:gov|mil)$/;
 const COUNTRY_CODE_SUFFIX = /\.[a-z]{2}$/;
 /** `.us`, and country codes that are sold worldwide as generic names. */
 const GENERIC_COUNTRY_CODE_SUFFIX = /(?<!\.com|\.gov)\.(?:us|ai|cc|co|fm|gg|io|ly|me|st|to|tv)$/;
 
-/** Hostname fragments: countries and cities, then national outlets under generic suffixes. */
-const FOREIGN_HOSTNAME_FRAGMENTS = `africa arab asia australia bahrain balkan bangkok bangladesh belize
-  bermuda borneo brazil cambodia canada caribbean china cyprus dhaka egypt europe fiji gambia ghana
-  guyana hindu irish israel jakarta jamaica japan jerusalem kenya khaleej khmer korea kuwait kyiv lanka
-  liberia macau malawi malay malta manila moldova morocco moscow myanmar namibia nepal nigeria pakistan
-  philippine portugal qatar romania rwanda saudi scotland scotsman singapore taipei taiwan tehran
-  thailand toronto uganda ukrain vancouver vietnam winnipeg zambia zimbabwe
+const INTERNATIONAL_OUTLETS = `aljazeera bbc channelnewsasia dailymail economist ft theepochtimes
+  theguardian`;
 
-  aljazeera biggo businessday business-standard chosun cgtn dailysabah dawn.com deccan economictimes
-  ekathimerini euronews financialexpress financialpost firstpost france24 gadgets360 gmanetwork
-  globeandmail gulfnews haaretz inquirer.net jpost livemint moneycontrol nationalpost ndtv news18
-  news24.com pakobserver philstar premiumtimes punchng rappler saharareporters scmp sky.com straitstimes
-  thedailystar thenationalnews thestar.com thisdaylive vanguardngr vnexpress xinhua`;
+const FOREIGN_OUTLETS = `biggo business-standard cgtn chosun dailysabah dawn dw ekathimerini elpais
+  euronews financialexpress financialpost firstpost france24 gadgets360 gmanetwork gulfnews haaretz
+  hespress jpost livemint moneycontrol myjoyonline nationalpost ndtv news18 news24 omanobserver
+  pakobserver philstar premiumtimesng punchng rappler saharareporters scmp sky straitstimes
+  thedailystar theglobeandmail thenationalnews thestar thisdaylive timesofoman vanguardngr vnexpress
+  xinhuanet ynetnews zawya`;
 
-const FOREIGN_HOSTNAME = new RegExp(
-  [
-    ...FOREIGN_HOSTNAME_FRAGMENTS.replaceAll('.', '\\.').replaceAll('-', '').split(/\s+/),
-    'india(?!na)',
-  ].join('|'),
-);
+/** Places that seldom occur in the hostname of a US outlet. */
+const FOREIGN_PLACES = `africa arab asia australia bahrain balkan bangkok bangladesh belize bermuda
+  borneo brazil brussels cambodia canad caribbean china copenhagen costarica cyprus deccan dhaka
+  dominican egypt ethiopia europe fiji filipino gambia ghana guyana hindu ireland irish israel jakarta
+  jamaica japan jerusalem kazakh kenya khaleej khmer korea kuwait kyiv lanka liberia libya macau malawi
+  malay maldives malta manila moldova morocco moscow myanmar namibia nepal newzealand nigeria pakistan
+  philippine portugal prague qatar romania rwanda saudi scotland scotsman singapore spain sweden swiss
+  taipei taiwan tehran thailand tokyo toronto uganda ukrain vancouver vietnam winnipeg zambia zimbabwe`;
+
+function parseNames(names: string): string[] {
+  return names.split(/\s+/);
+}
+
+const REGION_BY_HOSTNAME_LABEL = new Map<string, OutletRegion>([
+  ...parseNames(INTERNATIONAL_OUTLETS).map((name) => [name, 'international'] as const),
+  ...parseNames(FOREIGN_OUTLETS).map((name) => [name, 'foreign'] as const),
+]);
+const FOREIGN_PLACE = new RegExp([...parseNames(FOREIGN_PLACES), 'india(?!na)'].join('|'));
 
 export function getOutletRegion(hostname: string): OutletRegion {
   if (US_GOVERNMENT_SUFFIX.test(hostname)) return 'us_government';
+  for (const label of hostname.split('.')) {
+    const region = REGION_BY_HOSTNAME_LABEL.get(label);
+    if (region !== undefined) return region;
+  }
   const hasForeignSuffix =
     COUNTRY_CODE_SUFFIX.test(hostname) && !GENERIC_COUNTRY_CODE_SUFFIX.test(hostname);
-  return hasForeignSuffix || FOREIGN_HOSTNAME.test(hostname.replaceAll('-', ''))
+  return hasForeignSuffix || FOREIGN_PLACE.test(hostname.replaceAll('-', ''))
     ? 'foreign'
     : 'unknown';
 }

@@ -1,15 +1,17 @@
 import type { KeywordRuleSet } from '../keyword-rule';
 import { CONSUMER_WARNING, ENFORCEMENT, FRAUD, SCAM, THEFT } from './shared-vocabulary';
 
-const BENEFIT_PROGRAM = `SNAP, snap fraud|benefit, EBT, WIC, TANF, food stamp|assistance|aid|benefit,
-  welfare, unemployment, jobless benefit|claim|aid, social security, SSI, SSDI, supplemental security,
-  PPP, paycheck protection, EIDL, economic injury, SBA, cares act, FEMA, HUD, FHA, section 8,
+const BENEFIT_PROGRAM = `SNAP, snap fraud|benefit, EBT, WIC, TANF,
+  food stamp|assistance|aid|benefit, welfare, unemployment, jobless benefit|claim|aid,
+  social security, SSI, SSDI, supplemental security, PPP, paycheck protection, EIDL,
+  economic injury, SBA, cares act, FEMA, HUD, FHA, section 8,
   covid|pandemic|coronavirus|disaster|hurricane|wildfire|flood relief|aid|loan|assistance|fund|benefit,
-  covid 19 relief|aid|loan|fund, relief fund|loan|program|money, public|government assistance|benefit,
-  rental|housing assistance|voucher|aid|benefit|stabilization, student|financial aid, FAFSA, pell grant,
-  disability|veteran|VA|survivor|federal|retirement benefit|payment|compensation, veterans affairs,
-  child nutrition, meal|nutrition|food program, feeding our future, government|federal fund|money,
-  benefit|disability fraud|cheat|theft|scheme, ghost student`;
+  covid 19 relief|aid|loan|fund, relief fund|loan|program|money,
+  public|government assistance|benefit, rental|housing assistance|voucher|aid|benefit|stabilization,
+  student|financial aid, FAFSA, pell grant,
+  disability|veteran|VA|survivor benefit|payment|compensation, federal|retirement benefit,
+  veterans affairs, child nutrition, meal|nutrition|food program, feeding our future,
+  government|federal fund|money, benefit|disability fraud*|cheat|theft|scheme, ghost student`;
 
 /** Subjects that indicate a benefit program only next to fraud. */
 const AID_SUBJECT = `covid, pandemic, coronavirus, daycare, childcare, day|child care, homeless*`;
@@ -26,7 +28,13 @@ export const BENEFITS_RULES: KeywordRuleSet = {
       ],
       excluded: ['trump administration|admin'],
     },
-    { required: ['SNAP, EBT, food stamp', `${THEFT}, trafficking, skim*`] },
+    {
+      required: [
+        'SNAP, EBT, food stamp, disability|unemployment|security|VA benefit',
+        `${THEFT}, trafficking, skim*`,
+      ],
+      excluded: ['trump, republican, GOP'],
+    },
     { required: [AID_SUBJECT, 'fraud*, defraud*, bilk*'] },
     { required: [AID_SUBJECT, `${SCAM}, scheme`, '$', ENFORCEMENT] },
   ],

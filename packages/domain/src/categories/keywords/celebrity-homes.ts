@@ -1,4 +1,5 @@
 import type { KeywordRuleSet } from '../keyword-rule';
+import { PERSON_NAME } from './given-names';
 import { MONEY } from './shared-vocabulary';
 
 const LUXURY_HOME = `mansion, megamansion, penthouse, townhouse, brownstone, villa, chateau`;
@@ -6,34 +7,40 @@ const LUXURY_HOME = `mansion, megamansion, penthouse, townhouse, brownstone, vil
 const HOME = `${LUXURY_HOME}, home, house, estate, ranch, compound, condo, apartment, loft, duplex,
   triplex, castle, farmhouse, bungalow, cottage, residence, retreat, pad, abode`;
 
-const OWNER_ACTION = `lists|listed|relists|sells|sold|sell|list|relist|buys|bought|buy|purchases|purchased|unloads|offloads|snags|snaps|scoops|slashes|puts|asks|selling|flips|re`;
-
-const SALE = `list, listed, listing, relist*, sell, sold, selling, sale, buy, bought, buyer, purchas*,
-  unload*, offload*, snap|snapped|scoop up, hit|on the market, hits|on market, asks, asking,
-  price cut, slash*`;
+const SALE = `list, listed, listing, relist*, sell, sold, selling, sale, buy, bought, buyer,
+  purchas*, unload*, offload*, snap|snapped|scoop up, hit|on the market, hits|on market, asks,
+  asking, price cut, slash*`;
 
 const FAMOUS_PERSON = `star, superstar, celebrity, actor, actress, singer, rapper, musician, rocker,
   comedian, supermodel, filmmaker, TV|show host, legend, icon, billionaire, mogul, tycoon, heiress,
-  NFL, NBA, MLB, NHL, quarterback, hall of famer, oscar|grammy|emmy winner|winning, kardashian, jenner`;
+  NFL, NBA, MLB, NHL, quarterback, hall of famer, oscar|grammy|emmy winner|winning, kardashian,
+  jenner`;
 
 /** Uses of "home", "house" and "estate" that are not one person's residence. */
-const UNRELATED_CONTEXT = `white|auction|fashion|publishing|opera|waffle|full house, home depot|run|game|opener,
+const UNRELATED_CONTEXT = `white|auction|fashion|publishing|opera|waffle|full house,
+  home depot|run|game|opener,
   home sales|prices|buyers|equity|loan|insurance|security|builder|improvement|theater|health,
-  smart|nursing|funeral|mobile|care home, housing, mortgage, homebuyer, real estate firm|company|market|fund|stock,
+  smart|nursing|funeral|mobile|care home, housing, mortgage, homebuyer,
+  real estate firm|company|market|fund|stock,
   house republican|democrat|GOP|speaker|committee|bill|panel|race|seat|passes, governor 's mansion,
   prime day, black friday, stock, shares, murder*, killed, arrest*, police, lottery, jackpot`;
 
+/** Automated property reports, commercial deals, and places in the possessive. */
+const PROPERTY_REPORT = `single family, bedroom home|house|residence|condo sells|sold,
+  estate transfer|transaction, apartment|condo complex|building|community|tower|project|portfolio,
+  # unit, developer, LLC, resort, median, beach|county|city|island|valley|area|york 's,
+  's most|priciest|largest`;
+
 export const CELEBRITY_HOMES_RULES: KeywordRuleSet = {
   rules: [
-    { required: [FAMOUS_PERSON, HOME, SALE, MONEY] },
-    { required: [`@ @ 's, owned by @ @`, HOME, SALE, MONEY] },
+    { required: [`${PERSON_NAME}, ${FAMOUS_PERSON}, @ @ 's, owned by @ @`, HOME, SALE, MONEY] },
+    { required: [`${PERSON_NAME}, ${FAMOUS_PERSON}, @ @ 's`, LUXURY_HOME, SALE] },
     {
-      required: [`@ @ ${OWNER_ACTION}`, HOME, MONEY],
+      required: ['@ @ lists|listed|relists|sells|sold|buys|bought|unloads|offloads', HOME, MONEY],
       excluded: [
-        `mansion|home|house|estate|penthouse|ranch|condo|couple|family|man|woman ${OWNER_ACTION}`,
+        `mansion|home|house|estate|penthouse|ranch|condo|couple|family|man|woman list*|sell*|sold|buys|bought`,
       ],
     },
-    { required: [`${FAMOUS_PERSON}, @ @ 's, @ @ lists|sells|buys|bought`, LUXURY_HOME, SALE] },
   ],
-  excluded: [UNRELATED_CONTEXT],
+  excluded: [UNRELATED_CONTEXT, PROPERTY_REPORT],
 };

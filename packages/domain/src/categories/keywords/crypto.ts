@@ -1,12 +1,5 @@
 import type { KeywordRuleSet } from '../keyword-rule';
-import {
-  CONSUMER_WARNING,
-  CRYPTOCURRENCY,
-  FRAUD,
-  MONEY,
-  PROSECUTION,
-  THEFT,
-} from './shared-vocabulary';
+import { CONSUMER_WARNING, CRYPTOCURRENCY, FRAUD, MONEY, THEFT } from './shared-vocabulary';
 
 const CRYPTO_CRIME = `${FRAUD}, ${THEFT}, heist, launder*, ponzi, phishing, pig butchering, drainer,
   illicit, extort*, robbery, wash trading`;
@@ -18,10 +11,19 @@ export const CRYPTO_RULES: KeywordRuleSet = {
   rules: [
     { required: [CRYPTOCURRENCY, CRYPTO_CRIME] },
     { required: [CRYPTOCURRENCY, LOSS, MONEY] },
-    { required: [CRYPTOCURRENCY, PROSECUTION] },
+    {
+      required: [
+        CRYPTOCURRENCY,
+        'charged, indict*, guilty, convicted, sentenc*, pardon*, extradit*, prosecutor',
+      ],
+    },
     { required: ['rug pull, crypto|cryptocurrency|bitcoin|defi hack|hacker|crime|criminal'] },
     {
-      required: ['exchange, protocol, wallet, token, bridge', 'hack, hacked, exploit, drain*', '$'],
+      required: [
+        'exchange, protocol, wallet, token, bridge, ledger',
+        'hack, hacked, exploit, drain*',
+        '$',
+      ],
     },
   ],
   excluded: [CONSUMER_WARNING],

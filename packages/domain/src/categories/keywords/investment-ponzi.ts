@@ -5,6 +5,7 @@ import {
   FRAUD,
   MONEY,
   PROSECUTION,
+  SPORTS,
   THEFT,
 } from './shared-vocabulary';
 
@@ -14,7 +15,8 @@ const INVESTMENT_CRIME = `insider trading|trade|trader, pump and dump, boiler ro
   cooked|cooking the books`;
 
 const INVESTOR = `investor, investment, securities, commodities, shareholder, hedge fund, forex,
-  financial adviser|advisor|planner, stockbroker, broker dealer, fund|money|wealth manager, pre ipo`;
+  financial adviser|advisor|planner, stockbroker, broker dealer, fund|money|wealth manager,
+  pre ipo`;
 
 const MARKET_REGULATOR = `SEC, CFTC, FINRA, securities and exchange commission`;
 
@@ -38,7 +40,8 @@ export const INVESTMENT_PONZI_RULES: KeywordRuleSet = {
     { required: [INVESTOR, `${THEFT}, scheme, cheat*, lying, lied`, PROSECUTION] },
     { required: ['misled|misleading|deceiving|deceived|cheating|cheated investors'] },
     { required: [MARKET_REGULATOR, `${FRAUD}, ${THEFT}, scheme, manipulat*, spoofing, mislead*`] },
-    { required: ['SEC|CFTC charges|charged|sues|accuses'] },
+    // The SEC is also a college sports conference.
+    { required: ['SEC|CFTC charges|charged|sues|accuses'], excluded: [SPORTS] },
     {
       required: [
         'inside|insider|nonpublic information|tip',

@@ -1,9 +1,12 @@
 import type { KeywordRuleSet } from '../keyword-rule';
+import { SANCTIONED_COUNTRY } from './other-countries';
 import { ENFORCEMENT, SPORTS } from './shared-vocabulary';
 
-const LAUNDERING = `money launder*, launder*, AML, fincen, bank secrecy act, money mule,
-  illicit finance|financing, terror|terrorist|terrorism financing|finance, unlicensed money,
-  suspicious activity report, beneficial ownership rule|reporting|database, corporate transparency act`;
+const LAUNDERING = `money launder*, launder, laundered, launderer, laundering, AML, fincen,
+  bank secrecy act, money mule, illicit finance|financing,
+  terror|terrorist|terrorism financing|finance, unlicensed|illegal money transmit*|service|transfer,
+  FATF, suspicious activity report, beneficial ownership rule|reporting|database,
+  corporate transparency act`;
 
 const FIGURATIVE_LAUNDERING = `reputation|image|data|information|citation|content launder*,
   launder* its|his|her|their image|reputation`;
@@ -23,11 +26,12 @@ export const LAUNDERING_SANCTIONS_RULES: KeywordRuleSet = {
     { required: [LAUNDERING], excluded: [FIGURATIVE_LAUNDERING] },
     {
       required: [
-        'OFAC, foreign assets control, specially designated, related|terrorism|narcotics designation',
+        'OFAC, foreign assets control, specially designated, SDN list, related|terrorism|narcotics|proliferation|organizations designation',
       ],
     },
     { required: [US_AUTHORITY, SANCTIONS], excluded: [DISCIPLINARY_CONTEXT] },
     { required: ['US|treasury|trump sanctions'] },
+    { required: [US_AUTHORITY, SANCTIONS, `${SANCTIONED_COUNTRY}, ICC, cartel`] },
     {
       required: [SANCTIONS, 'evasion, evade*, evading, violat*, circumvent*, busting'],
       excluded: [DISCIPLINARY_CONTEXT],

@@ -2,28 +2,31 @@ import type { KeywordRuleSet } from '../keyword-rule';
 import { STOCK_ADVICE } from './shared-vocabulary';
 
 const CONSUMER_RATE = `mortgage|refinance|refi|savings|CD|HELOC|loan|card|deposit|prime rate,
-  mortgage|refinance|account|CD|HELOC|loan|card interest rate, high yield savings, money market account|rate,
-  APY, APR cap, home equity rate, I|savings bond rate, # year mortgage|fixed`;
+  mortgage|refinance|account|CD|HELOC|loan|card interest rate, high yield savings,
+  money market account|rate, APY, APR cap, home equity rate, I|savings bond rate,
+  # year mortgage|fixed`;
 
 const FEDERAL_RESERVE = `Fed, federal reserve, FOMC, jerome powell, warsh`;
 
-const MONETARY_POLICY = `rate, hike, hiking, cut, cutting, pause, hold, inflation, minutes, meeting,
-  decision, tighten*, easing, hawk*, dove, dovish, monetary, policy, outlook, balance sheet, increase`;
+const MONETARY_POLICY = `rate, hike, hiking, cut, cutting, pause, hold, inflation*, minutes,
+  meeting, decision, tighten*, easing, hawk*, dove, dovish, monetary, policy, outlook,
+  balance sheet, increase`;
 
 const RATE_CHANGE = `interest rate, rate cut|hike|rise|decision, borrowing cost,
   cut|cutting|raise|raising|lower|lowering|hike|hold rates`;
 
-const INFLATION_REPORT = `CPI, PCE, PPI, consumer|producer|wholesale price|inflation, core|US inflation,
-  inflation report|data|rate|gauge|reading|number|expectation|figure|measure,
+const INFLATION_REPORT = `CPI, PCE, PPI, consumer|producer|wholesale price|inflation,
+  core|US inflation, inflation report|data|rate|gauge|reading|number|expectation|figure|measure,
   inflation rise|rose|fall|fell|cool*|ease*|slow*|jump*|surge*|accelerat*|tick*|hit|climb*|hold|remain*|stay*|heat*`;
 
 /** A market report mentions rates as the cause of a price move. */
-const MARKET_REPORT = `stock, shares, equities, wall street|st, dow, nasdaq, S&P, futures, gold, silver,
-  copper, bitcoin, BTC, crypto, ethereum, XRP, dollar, yen, euro, rupee, forex, FX, ETF, ETFs, nikkei,
-  sensex, kospi, TSX, FTSE, ASX, asian|emerging|global|world market`;
+const MARKET_REPORT = `stock, shares, equities, wall street|st, dow, nasdaq, S&P, futures, gold,
+  silver, copper, bitcoin, BTC, crypto, ethereum, XRP, dollar, yen, euro, rupee, forex, FX, ETF,
+  ETFs, nikkei, sensex, kospi, TSX, FTSE, ASX, asian|emerging|global|world market, indexes,
+  sell off, selloff, earnings`;
 
-const OTHER_RATE = `utility, utilities, electric*, power, water, sewer, insurance, insurer, postal, USPS,
-  freight, shipping, hotel, crime, birth, tax rate`;
+const OTHER_RATE = `utility, utilities, electric*, power, water, sewer, insurance, insurer, postal,
+  USPS, freight, shipping, hotel, crime, birth, tax|unemployment|jobless rate, rigging`;
 
 export const RATES_RULES: KeywordRuleSet = {
   rules: [
@@ -31,7 +34,7 @@ export const RATES_RULES: KeywordRuleSet = {
     {
       required: [
         'social security, retiree, SSI',
-        'COLA, COLAs, cost of living, benefit increase|boost, security raise|increase',
+        'COLA, COLAs, cost of living, inflation, benefit increase|boost, security raise|increase',
       ],
     },
     { required: ['# COLA, COLA #, COLA estimate|forecast|announcement|increase'] },
@@ -40,7 +43,10 @@ export const RATES_RULES: KeywordRuleSet = {
       excluded: [MARKET_REPORT, 'fed up, grass|force|spoon|well|be|being|was|were fed'],
     },
     {
-      required: ['Fed|reserve cuts|raises|hikes|holds|lowers|keeps|leaves|chair|chairman', 'rate'],
+      required: [
+        'Fed|reserve cuts|raises|hikes|holds|lowers|keeps|leaves|halts|pauses|chair|chairman',
+        'rate',
+      ],
     },
     {
       required: [
@@ -52,7 +58,7 @@ export const RATES_RULES: KeywordRuleSet = {
     {
       required: [
         'mortgage, HELOC, CD, CDs, savings account, saver, homebuyer, credit card, auto|car|student|personal|equity loan',
-        'rate, APR, much interest',
+        'rate, APR, much interest, borrowing',
       ],
       excluded: ['delinquency|default rate'],
     },

@@ -3,28 +3,31 @@ import { MONEY } from './shared-vocabulary';
 
 const SETTLEMENT = `settle, settled, settlement, settling`;
 
-const PAYMENT = `${SETTLEMENT}, to|will|must pay, pays, secure, secured, recover, recovered, restitution,
-  payout, to return|repay`;
+const PAYMENT = `${SETTLEMENT}, to|will|must pay, pays, secure, secured, recover, recovered,
+  restitution, payout, to return|repay, returns|sends|mails $|more|over|nearly, redress`;
 
-const CLAIM_PROCESS = `eligib*, qualify, qualifies, payout, payment, check, deadline, you, your,
-  file|submit a claim, file|submit claim, to|can claim, claim up|form|cash, get paid|money|cash|up,
-  who get, owed, owe, compensation`;
+const CLAIM_PROCESS = `eligib*, qualify, qualifies, payout, payment, check, deadline,
+  you could|may|might|can|get|receive, could pay, file|submit a claim, file|submit claim,
+  to|can claim, claim up|form|cash, get paid|money|cash|up, who get, owed, owe, compensation`;
 
-const RECIPIENT = `consumer, customer, user, owner, buyer, shopper, subscriber, member, worker,
+const RECIPIENT = `consumer, customer, user, owners, buyer, shopper, subscriber, member, worker,
   employees, driver, taxpayer, resident, homeowner, renter, tenant, borrower, patient, passenger,
   traveler, ratepayer, policyholder, cardholder, americans, families, household, seniors, importer`;
 
-const CONSUMER_PROTECTION = `class action, attorney|attorneys general, AG, AGs, FTC, CFPB, multistate,
-  states, labor department, department of labor, data breach, privacy, deceptive, deceiv*, mislead*,
-  misled, false advertising, overcharg*, junk|hidden|overdraft fee, subscription, price fixing|gouging,
-  wage, overtime, underpa*, robocall, recall*, defect*, opioid, talc, roundup, addiction, social media,
-  child|teen|user safety`;
+const CONSUMER_PROTECTION = `class action, attorney|attorneys general, AG, AGs, FTC, CFPB,
+  multistate, # states, with states, labor department, department of labor, data breach, privacy,
+  deceptive, deceiv*, mislead*, misled, false advertising, overcharg*, junk|hidden|overdraft fee,
+  subscription, price fixing|gouging, wage, unpaid overtime, underpa*, robocall, recall*, defect*,
+  opioid, talc, roundup, addiction, social media harm|case|lawsuit|trial, child|user safety, teen,
+  teenage`;
 
 const PRIVATE_DISPUTE = `divorce, defamation, libel, wrongful death|conviction, sexual, sex, abuse,
-  harassment, patent, copyright, trademark, police, shooting, west bank, settler, israel*, palestin*,
-  debt settlement|collector, settle debt|my|your, card debt, stablecoin, false claims act, DEI`;
+  harassment, patent, copyright, trademark, police, shooting, west bank, settler, israel*,
+  palestin*, debt settlement|collector, settle debt|my|your, card debt, stablecoin,
+  false claims act, DEI`;
 
-const REFUND = `refund, refunded, refunding, rebate, reimburs*, money back`;
+const REFUND = `refund, refunded, refunding, rebate, to reimburse customer|consumer|victim,
+  money back`;
 
 export const REFUNDS_RULES: KeywordRuleSet = {
   rules: [
@@ -38,10 +41,14 @@ export const REFUNDS_RULES: KeywordRuleSet = {
         REFUND,
         `${RECIPIENT}, ${CONSUMER_PROTECTION}, eligib*, qualify, tariff, IRS, airline, million, billion`,
       ],
-      excluded: ['steam, player, medicare, medicaid'],
+      excluded: ['steam, player, medicare, medicaid, no refund, refus*'],
     },
     {
-      required: [SETTLEMENT, CLAIM_PROCESS, `${MONEY}, ${CONSUMER_PROTECTION}, lawsuit, claim`],
+      required: [
+        SETTLEMENT,
+        CLAIM_PROCESS,
+        `${MONEY}, ${CONSUMER_PROTECTION}, ${RECIPIENT}, lawsuit, claim`,
+      ],
       excluded: [PRIVATE_DISPUTE],
     },
     { required: [PAYMENT, CONSUMER_PROTECTION, MONEY], excluded: [PRIVATE_DISPUTE] },
@@ -49,12 +56,15 @@ export const REFUNDS_RULES: KeywordRuleSet = {
     {
       required: [
         SETTLEMENT,
-        'class action, FTC, CFPB, data breach, consumer, deceptive, multistate',
+        'class action, FTC, CFPB, data breach, consumer, deceptive, multistate, opioid, privacy, addiction, users',
       ],
       excluded: [PRIVATE_DISPUTE],
     },
     { required: ['class action', CLAIM_PROCESS, MONEY] },
     { required: ['settlement payment|payout|claim|deadline'], excluded: [PRIVATE_DISPUTE] },
   ],
-  excluded: ['merger, acquisition, takeover'],
+  excluded: [
+    'merger, acquisition, takeover, buyout',
+    'earnings, profit, guidance, quarterly, retail sales',
+  ],
 };

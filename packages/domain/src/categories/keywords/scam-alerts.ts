@@ -1,33 +1,37 @@
 import type { KeywordRuleSet } from '../keyword-rule';
 import { CONSUMER_WARNING, ENFORCEMENT, FRAUD, MONEY, SCAM } from './shared-vocabulary';
 
-const CONSUMER_FRAUD = `scammer, scammed, smishing, vishing, pig butchering, SIM swap*, check washing,
+const CONSUMER_FRAUD = `smishing, vishing, pig butchering, SIM swap*, check washing,
   elder|senior|romance|grandparent|sweepstakes|lottery|telemarketing|impostor|imposter fraud*|scheme,
   impersonation|deed|title|charity|online|cyber|phone|AI|deepfake|rental|ticket|contractor fraud,
   gift card fraud|draining|scheme, tech support fraud|scheme, home repair|improvement fraud,
-  card|ATM|pump skim*, skimming device|scheme|ring|operation, financial exploitation, elder financial,
-  business email compromise`;
+  card|ATM|pump skim*, skimming device|scheme|ring|operation, financial exploitation,
+  elder financial, business email compromise`;
 
 const CONSUMER = `consumer, resident, senior, elderly, elder, older, retiree, widow, grandparent,
   victim, customer, shopper, homeowner, renter, traveler, driver, job seeker, you, your, yourself`;
 
-const SCAM_METHOD = `text, email, phone, caller, robocall, QR code, gift card, gold bar, romance, dating,
-  jury duty, toll, impersonat*, posing, pose|posed as, impostor, imposter, deepfake, phishing, online,
-  scam center|centre|compound|call|ad|network|ring|operation`;
+const SCAM_METHOD = `text, email, phone, caller, robocall, QR code, gift card, gold bar, romance,
+  dating, jury duty, toll, impersonat*, posing, pose|posed as, impostor, imposter, deepfake,
+  phishing, online, scam center|centre|compound|call|ad|network|ring|operation`;
 
-/** In these contexts "scam" is usually an insult, or the plot of a work of fiction. */
+/** In these contexts "scam" is usually an insult, or has no consumer as its victim. */
 const RHETORICAL_CONTEXT = `trump, biden, obama, vance, musk, newsom, mamdani, warren, sanders, GOP,
   MAGA, democrat, democratic, dem, republican, liberal, leftist, woke, election, voting, ballot,
-  climate, green new, hoax, a|total|giant|complete scam, slam, blast, movie, film, series, episode,
-  video game, review, podcast, visa, asylum, immigration, marriage`;
+  climate, green new, hoax, a|total|giant|complete scam, slam, blast, review, podcast, visa, asylum,
+  immigration, marriage`;
 
 const SECURITY_RESEARCH = `malware, ransomware, backdoor, trojan, RAT, APT, botnet, payload, loader,
   stealer, infostealer, CVE, vulnerabilit*, zero day, espionage, threat actor, npm, oauth, kit,
   phishing resistant|simulation, spear phishing, linked hacker|group, launches, unveils`;
 
+const ENTERTAINMENT = `movie, film, documentary, docuseries, drama, thriller, episode, video game,
+  GTA`;
+
 export const SCAM_ALERTS_RULES: KeywordRuleSet = {
   rules: [
     { required: [CONSUMER_FRAUD] },
+    { required: ['scammer, scammed'] },
     { required: [SCAM, CONSUMER_WARNING] },
     { required: [SCAM, SCAM_METHOD] },
     { required: [SCAM], excluded: [RHETORICAL_CONTEXT] },
@@ -58,5 +62,13 @@ export const SCAM_ALERTS_RULES: KeywordRuleSet = {
         'FBI|FTC|IRS|police|sheriff|BBB|general warn|warning',
       ],
     },
+    {
+      required: [
+        'impersonation, jury duty, romance, grandparent, sweepstakes, tech support',
+        'scheme',
+        ENFORCEMENT,
+      ],
+    },
   ],
+  excluded: [ENTERTAINMENT],
 };

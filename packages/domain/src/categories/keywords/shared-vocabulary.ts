@@ -1,28 +1,32 @@
 export const DOLLAR_AMOUNT = '$';
 
-export const MONEY = `$, million, billion, trillion, multimillion, multibillion, thousands of dollars`;
+export const MONEY = `$, million, billion, trillion, multimillion, multibillion,
+  thousands of dollars`;
 
 export const FRAUD = `fraud*, defraud*, antifraud, bilk*, swindl*, scam, scammed, scammer, scamming,
   con man|men|artist, conman, conned, fleec*, rip|ripped|ripping off, duped, duping`;
 
-export const THEFT = `theft, steal*, stole, stolen, thief, thieves, larceny, loot, looted, looting,
-  siphon*, misappropriat*, pocketed, pocketing, pilfer*`;
+export const THEFT = `theft, steal, stealing, stole, stolen, thief, thieves, larceny, loot, looted,
+  looting, siphon*, misappropriat*, pocketed, pocketing, pilfer*`;
 
 /** Terms that occur in criminal cases and seldom elsewhere. */
 export const PROSECUTION = `charged, indict*, arrest*, guilty, plea, plead*, pled, convict*,
   sentenc*, prison, imprison*, jail, jailed, probation, prosecut*, acquit*, arraign*, felony,
-  felonies, extradit*, fugitive, restitution, pardon*, grand jury, behind bars, gets|get # years|months`;
+  felonies, extradit*, fugitive, restitution, pardon*, grand jury, behind bars,
+  gets|get # years|months`;
 
-export const ENFORCEMENT = `${PROSECUTION}, charge, admit*, accus*, alleg*, suspect*, probe, probing,
-  investigat*, trial, jury, verdict, case, raid, raided, bust, busted, crackdown, crack|cracking down,
-  takedown, seize*, seizure, forfeit*, fined, fines, penalty, penalties, settle*, lawsuit, sue, sued,
-  subpoena*, enforcement, whistleblower, FBI, DOJ, feds, police, deputies`;
+export const ENFORCEMENT = `${PROSECUTION}, charge, admit*, accus*, alleg*, suspect*, probe,
+  probing, investigat*, trial, jury, verdict, case, raid, raided, bust, busted, crackdown,
+  crack|cracking down, takedown, seize*, seizure, forfeit*, fined, fines, penalty, penalties,
+  settle*, to pay|resolve, lawsuit, sue, sued, subpoena*, enforcement, whistleblower, FBI, DOJ,
+  feds, police, deputies`;
 
 /** Advice to potential victims, which belongs in Scam alerts whatever the scam's subject. */
-export const CONSUMER_WARNING = `scam|fraud alert|warning, consumer alert, beware, watch out,
+export const CONSUMER_WARNING = `scam alert|warning, fraud alert, consumer alert, beware, watch out,
   red flag, warning sign, stay safe, protect yourself|your|themselves, to spot|recognize,
-  how|ways|tips to avoid|protect, fall|falling for, scam|fraud|fraudulent|fake call|text|email|letter,
-  phone|text|email scam, warn|warning|warned of|about|against, BBB, better business bureau,
+  how|way|tip to avoid|protect|prevent|check, fall|falling for,
+  scam|fraud|fraudulent|fake call|text|email|letter, phone|text|email scam,
+  warn|warning|warned of|about, warning issued, BBB, better business bureau,
   warn|warning|warned|urge|alert consumer|resident|senior|taxpayer|customer|user|public|american`;
 
 export const SCAM = `scam, scammed, scammer, scamming, scamster, antiscam`;
@@ -30,16 +34,16 @@ export const SCAM = `scam, scammed, scammer, scamming, scamster, antiscam`;
 export const CRYPTOCURRENCY = `crypto, cryptocurrenc*, cryptoqueen, bitcoin, BTC, ethereum, ether,
   ETH, stablecoin, tether, USDT, USDC, XRP, solana, dogecoin, memecoin, meme coin, NFT, NFTs, defi,
   blockchain, web3, digital|virtual asset|currency, binance, coinbase, bybit, kucoin, OKX, FTX,
-  bankman fried, tornado cash, terraform labs`;
+  bankman fried, tornado cash, terraform labs, bitget, bitfinex, metamask, trezor,
+  hardware|cold|hot|ledger wallet, seed phrase, smart contract, flash loan, onchain`;
 
 export const SPORTS = `NFL, NBA, MLB, NHL, WNBA, MLS, NCAA, UFC, WWE, FIFA, UEFA, premier league,
   coach, quarterback, QB, pitcher, reliever, outfielder, infielder, shortstop, catcher, RHP, LHP,
   linebacker, cornerback, wide receiver, WR, running back, tight end, pass|edge rusher, defenseman,
   goalie, goaltender, goalkeeper, midfielder, striker, winger, point guard, draft|round pick,
-  trade deadline|with|idea|rumor|package|proposal, in|via|blockbuster trade, free agent, roster,
-  playoff, football, basketball, baseball, hockey, soccer, cricket, rugby`;
+  free agent, roster, playoff, football, basketball, baseball, hockey, soccer, cricket, rugby`;
 
 export const STOCK_ADVICE = `stock|stocks|share|ETF|ETFs|crypto|coin to buy|watch|own|sell,
   time|reason to buy|sell, should you|investors|i buy|sell|invest, a|better|strong buy, buy the dip,
   buy now|rating|or, price target|prediction, stock forecast, undervalued, overvalued, fair value,
-  dividend|growth stock, prediction, worth buying, bull|bear case, jim cramer`;
+  dividend|growth stock, zacks, worth buying, bull|bear case, jim cramer`;

@@ -3,24 +3,29 @@ import type { KeywordRuleSet } from '../keyword-rule';
 const TAX_POLICY = `tax cut|hike|increase|break|credit|deduction|bracket|law|code|reform|plan|proposal,
   tax relief|exemption|holiday|rate|incentive|rule|change|policy|policies|package|overhaul|legislation,
   tax deadline|season|filing|extension|loophole|cap|measure|repeal|suspension|levy|amendment|provision,
-  tax free|exempt|deferred, wealth|billionaire|millionaire|mansion|estate|inheritance|gift|excise tax,
-  gas|gasoline|diesel|fuel|flat|corporate|remittance|payroll tax, capital gains tax, pied a terre tax,
-  no tax on, standard|SALT|senior|overtime|charitable deduction, SALT cap, required minimum distribution,
-  cut|cutting|raise|raising|lower|lowering|hike|slash|eliminate|abolish taxes, tax the rich, direct file`;
+  tax free|exempt|deferred,
+  wealth|billionaire|millionaire|mansion|estate|inheritance|gift|excise tax,
+  gas|gasoline|diesel|fuel|flat|corporate|remittance|payroll tax, capital gains tax,
+  pied a terre tax, no tax on, standard|SALT|senior|overtime|charitable deduction, SALT cap,
+  required minimum distribution,
+  cut|cutting|raise|raising|lower|lowering|hike|slash|eliminate|abolish taxes, direct file`;
 
 const LAWMAKING = `bill, law, legislat*, lawmaker, congress, senate, house, governor, gov, council,
-  voter, vote, ballot, amendment, propos*, plan, pass, passed, sign, signed, approv*, veto*, repeal*,
-  enact*, suspend*, defer*, eliminat*, abolish*, exempt*, overhaul, reform, new, change, cut, raise,
-  hike, increase, relief, rule, take|takes effect, executive order, treasury, trump, supreme court`;
+  voter, vote, ballot, amendment, propos*, plan, pass, passed, sign, signed, approv*, veto*,
+  repeal*, enact*, suspend*, defer*, eliminat*, abolish*, exempt*, overhaul, reform, new, change,
+  cut, raise, hike, increase, relief, rule, take|takes effect, executive order, treasury, trump,
+  supreme court, delay*, judge, homeowner, retiree, senior, borrower, file, filing, deadline,
+  higher, lower, save, owe, end`;
 
 const IRS_RULE = `rule, regulation, guidance, limit, bracket, deadline, deduction, credit, relief,
   threshold, form, filing, filer, taxpayer, penalty, penalties, mileage, withholding, adjustment,
   extension, extend*, change, propos*, finaliz*, announc*, remind*, 401, IRA, IRAs, roth, HSA,
   retirement, account, payment, bill, tips, overtime`;
 
-const UNRELATED_CONTEXT = `tariff, luxury tax, leak*, layoff, furlough*, workforce, staffing, nominee,
-  nomination, IRS chief|commissioner|CEO|agent|officer|lawsuit|settlement|whistleblower, ICE,
-  powerball, mega millions, jackpot, pre|after|before tax, accused, arrest*, charged`;
+const UNRELATED_CONTEXT = `tariff, luxury tax, leak*, layoff, furlough*, workforce, staffing,
+  nominee, nomination, IRS chief|commissioner|CEO|agent|officer|lawsuit|settlement|whistleblower,
+  ICE, powerball, mega millions, jackpot, pre|after|before tax, accused, arrest*, charged,
+  approval rating, hidden tax`;
 
 export const TAX_CHANGES_RULES: KeywordRuleSet = {
   rules: [
@@ -35,11 +40,11 @@ export const TAX_CHANGES_RULES: KeywordRuleSet = {
     {
       required: [
         'tax',
-        'lawmaker, legislat*, congress, senate, GOP, republican, democrat, ballot, propos*, repeal*, enact*, veto*',
+        'lawmaker, legislat*, congress, senate, GOP, republican, democrat, ballot, propos*, repeal*, enact*, veto*, treasury, signs law|bill|order, social security',
       ],
       excluded: ['tax dollar|return|record'],
     },
-    { required: ['tax bill', 'trump, house, governor, vote, pass, passed, sign, signed'] },
+    { required: ['tax bill', LAWMAKING] },
     { required: ['401, IRA, roth, HSA, FSA', 'contribution limit|cap|rule, catch up'] },
   ],
   excluded: [UNRELATED_CONTEXT],

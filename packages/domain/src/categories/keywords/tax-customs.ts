@@ -4,14 +4,15 @@ import { CONSUMER_WARNING, ENFORCEMENT, PROSECUTION } from './shared-vocabulary'
 const TAX_CRIME = `tax fraud*|evasion|evader|cheat|cheater|crime|offense|conspiracy|perjury,
   false|fraudulent|bogus|phony|fake|falsified|falsifying tax return|filing|refund|document|claim,
   false|fraudulent federal|income|corporate|individual tax|income, false|fraudulent return,
-  tax refund|return|credit|preparer|preparation|shelter fraud, IRS fraud, abusive|illegal tax shelter,
-  defraud* IRS, defraud*|obstruct* the IRS, evade|evaded|evading tax, cheat* on taxes`;
+  tax refund|return|credit|preparer|preparation|shelter fraud, IRS fraud,
+  abusive|illegal tax shelter, defraud* IRS, defraud*|obstruct* the IRS, evade|evaded|evading tax,
+  cheat* on taxes`;
 
 const CUSTOMS_CRIME = `customs|tariff|duty|trade|import fraud|evasion, tariff cheat|evader,
   transshipment scam|scheme|fraud, illegal transshipment`;
 
 const TAX = `tax, IRS, internal revenue`;
-const DUTY = `customs, duties, duty, tariff, antidumping`;
+const DUTY = `customs duty|law, duties, import duty, tariff, antidumping`;
 
 const EVASION = `evade*, evading, evasion, dodg*, underreport*, unreported, underpa*, unpaid,
   fail|failed|failing|failure to pay|file|report|remit|collect, not paying|filing|reporting`;
@@ -21,7 +22,7 @@ export const TAX_CUSTOMS_RULES: KeywordRuleSet = {
     { required: [TAX_CRIME] },
     { required: [CUSTOMS_CRIME] },
     { required: [TAX, EVASION, ENFORCEMENT] },
-    { required: [DUTY, `${EVASION}, false claims, undervalu*, misclassif*`, ENFORCEMENT] },
+    { required: [DUTY, `${EVASION}, fraud*, false claims, undervalu*, misclassif*`, ENFORCEMENT] },
     {
       required: [
         `tax preparer|preparation|scheme|charge|violation|case|conviction|count|loss|scam|refund,
@@ -35,6 +36,7 @@ export const TAX_CUSTOMS_RULES: KeywordRuleSet = {
       excluded: ['PPP, paycheck protection, unemployment, tax dollars'],
     },
     { required: ['income', `${EVASION}, hiding, conceal*`, PROSECUTION] },
+    { required: ['IRS, tax enforcement', 'fraud', ENFORCEMENT] },
   ],
   excluded: [CONSUMER_WARNING],
 };

@@ -3,31 +3,35 @@ import { MNA_RULES } from './mna';
 import { MONEY, STOCK_ADVICE } from './shared-vocabulary';
 
 const TECHNOLOGY = `AI, artificial intelligence, agentic, LLM, startup, start up, unicorn, tech,
-  software, saas, cloud, cyber, cybersecurity, fintech, insurtech, edtech, healthtech, chip, chipmaker,
-  semiconductor, robot*, humanoid, quantum, autonomous, self driving, app, analytics, neocloud,
-  openai, anthropic, xai, spacex, databricks, perplexity, mistral, deepseek, coreweave, cerebras,
-  stripe, waymo, anduril, nvidia`;
+  software, saas, cloud, cyber, cybersecurity, fintech, insurtech, edtech, healthtech, chip,
+  chipmaker, semiconductor, robot*, humanoid, quantum, autonomous, self driving, app, analytics,
+  neocloud, openai, anthropic, xai, spacex, databricks, perplexity, mistral, deepseek, coreweave,
+  cerebras, stripe, waymo, anduril, nvidia`;
 
 /** Too broad for an acquisition, but typical of a company that raises venture capital. */
 const PRODUCT = `platform, security, data, digital, automat*, agent, technology, technologies, labs,
-  systems, computing, infrastructure, identity, satellite, space, spacecraft, drone, crypto, payment,
-  developer, valuation, to build|scale|expand|bring`;
+  systems, computing, infrastructure, identity, satellite, space, spacecraft, drone, crypto,
+  payment, developer, valuation, to build|scale|expand|bring, backed, led by, spinout, founder,
+  venture, expansion, management`;
 
 const FUNDRAISING = `raise|raised|raising|secure|land|nab|bag|close|snag $,
-  raise|raised|raising over|nearly|about|another|almost|around $, raise|raised|raising up|more to|than $,
-  raise|raised|raising funding|fund|capital|at, $ funding|round|raise|fundraise|seed, $ in funding`;
+  raise|raised|raising over|nearly|about|another|almost|around $,
+  raise|raised|raising up|more to|than $, raise|raised|raising funding|fund|capital|at,
+  $ funding|round|raise|fundraise|seed, $ in funding`;
 
 const FUNDING_ROUND = `funding|seed|financing|investment round, seed|venture funding, pre seed,
   $ series A|B|C|D|E|F|G, series A|B|C|D|E|F|G round|funding|financing, from|of stealth with`;
 
-const DONATION = `charity, donat*, donor, gofundme, fundraiser, campaign, PAC, PACs, gala, nonprofit,
-  midterm, election, kickstarter, bond, debt, loan`;
+/** Money that is raised or secured without selling equity. */
+const OTHER_INCOME = `contract, grant, award, price target, charity, donat*, donor, gofundme,
+  fundraiser, campaign, PAC, PACs, gala, nonprofit, midterm, election, kickstarter, bond, debt,
+  loan`;
 
 export const TECH_AI_RULES: KeywordRuleSet = {
   rules: [
-    { required: [TECHNOLOGY, FUNDRAISING], excluded: [DONATION] },
+    { required: [TECHNOLOGY, FUNDRAISING], excluded: [OTHER_INCOME] },
     { required: [FUNDING_ROUND] },
-    { required: [FUNDRAISING, PRODUCT], excluded: [DONATION] },
+    { required: [FUNDRAISING, PRODUCT], excluded: [OTHER_INCOME] },
     {
       required: [
         TECHNOLOGY,
@@ -37,10 +41,10 @@ export const TECH_AI_RULES: KeywordRuleSet = {
     {
       required: [
         TECHNOLOGY,
-        '$ valuation, valued at, valuation of|to $, dollar valuation, unicorn status',
+        '$ valuation, raising funds, valued at, valuation of|to $, dollar valuation, unicorn status',
         MONEY,
       ],
-      excluded: ['stock, shares, market'],
+      excluded: ['stock, shares, market, nvidia'],
     },
     ...MNA_RULES.rules.map(({ required, excluded = [] }) => ({
       required: [TECHNOLOGY, ...required],

@@ -1,36 +1,47 @@
-const COUNTRY = `US, USA, united states, american, america, stateside, wall street, silicon valley, hollywood`;
+const COUNTRY = `US, USA, united states, american, america, stateside, wall street, silicon valley,
+  hollywood`;
 
-const STATE = `alabama, alaska, arizona, arkansas, california*, colorado, connecticut, delaware, florida,
-  georgia, hawaii, idaho, illinois, indiana, iowa, kansas, kentucky, louisiana, maine, maryland,
-  massachusetts, michigan, minnesota, mississippi, missouri, montana, nebraska, nevada,
+const STATE = `alabama, alaska, arizona, arkansas, california*, colorado, connecticut, delaware,
+  florida, georgia, hawaii, idaho, illinois, indiana, iowa, kansas, kentucky, louisiana, maine,
+  maryland, massachusetts, michigan, minnesota, mississippi, missouri, montana, nebraska, nevada,
   new hampshire|jersey|mexico|york|yorker|england, carolina, dakota, ohio, oklahoma, oregon,
-  pennsylvania, rhode island, tennessee, texas, utah, vermont, virginia, washington, wisconsin, wyoming,
-  puerto rico, guam, DC, NY, NJ, NC, Calif, Fla`;
+  pennsylvania, rhode island, tennessee, texas, utah, vermont, virginia, washington, wisconsin,
+  wyoming, puerto rico, guam, DC, NY, NJ, NC, Calif, Fla`;
 
-const CITY = `NYC, manhattan, brooklyn, bronx, queens, long island, hamptons, tribeca, los angeles, LA,
-  beverly hills, bel air, malibu, montecito, san francisco|diego|jose|antonio, santa barbara|monica|fe,
-  bay area, sacramento, oakland, fresno, chicago, houston, dallas, austin, el paso, phoenix, tucson,
-  philadelphia, pittsburgh, boston, seattle, portland, denver, aspen, las vegas, miami, palm beach,
-  orlando, tampa, jacksonville, atlanta, nashville, memphis, new orleans, detroit, minneapolis,
-  milwaukee, st louis, cleveland, cincinnati, indianapolis, baltimore, salt lake, albuquerque, honolulu`;
+const CITY = `NYC, manhattan, brooklyn, bronx, queens, long island, hamptons, tribeca, los angeles,
+  LA, beverly hills, bel air, malibu, montecito, san francisco|diego|jose|antonio,
+  santa barbara|monica|fe, bay area, sacramento, oakland, fresno, chicago, houston, dallas, austin,
+  el paso, phoenix, tucson, philadelphia, pittsburgh, boston, seattle, portland, denver, aspen,
+  las vegas, miami, palm beach, orlando, tampa, jacksonville, atlanta, nashville, memphis,
+  new orleans, detroit, minneapolis, milwaukee, st louis, cleveland, cincinnati, indianapolis,
+  baltimore, salt lake, albuquerque, honolulu`;
 
-const GOVERNMENT = `FBI, DOJ, IRS, FTC, CFPB, CFTC, FCC, FDIC, FINRA, OFAC, fincen, DEA, DHS, HHS, USDA,
-  SBA, FEMA, USPS, NYPD, Fed, feds, federal reserve, FOMC, justice department, state department,
-  treasury department|sanctions, homeland security, secret service, pentagon, white house, capitol hill,
-  GOP, republican, democrat, congressman, congresswoman, medicare, medicaid, social security, SNAP,
-  FCPA, AARP, BBB`;
+const GOVERNMENT = `FBI, DOJ, IRS, FTC, CFPB, CFTC, FCC, FDIC, FINRA, OFAC, fincen, DEA, DHS, HHS,
+  USDA, SBA, FEMA, USPS, NYPD, Fed, feds, federal reserve, FOMC, justice department,
+  state department, treasury department|sanctions, homeland security, secret service, pentagon,
+  white house, capitol hill, GOP, republican, democrat, congressman, congresswoman, medicare,
+  medicaid, social security, SNAP, FCPA, AARP, BBB, OCC, BLS,
+  federal trade|communications commission, treasury warns|targets|fines|secretary|designates,
+  sanctions bill, bill to sanction`;
 
-const OFFICIAL = `trump, biden, vance, rubio, bessent, lutnick, bondi, kash patel, powell, warsh, newsom,
-  desantis, hochul, walz, mamdani, schumer, thune`;
+const LEGAL_OR_FINANCIAL_TERM = `federal prison|jury|indictment|charges|judge, grand jury, sheriff,
+  district attorney, wire fraud, false claims act,
+  national|nationals sentenced|indicted|plead*|extradited, obamacare, PCE, COLA, HELOC, 401`;
+
+const OFFICIAL = `trump, biden, vance, rubio, bessent, lutnick, bondi, kash patel, powell, warsh,
+  newsom, desantis, hochul, walz, mamdani, schumer, thune`;
 
 /** Names that make a story relevant to US readers even when it also names another country. */
-export const US_PARTY = [COUNTRY, STATE, CITY, GOVERNMENT, OFFICIAL].join(',');
+export const US_PARTY = [COUNTRY, STATE, CITY, GOVERNMENT, LEGAL_OR_FINANCIAL_TERM, OFFICIAL].join(
+  ',',
+);
 
-export const US_COMPANY = `apple, iphone, amazon, google, alphabet, microsoft, meta, nvidia, tesla, musk,
-  spacex, xai, openai, anthropic, intel, AMD, qualcomm, broadcom, micron, oracle, IBM, cisco, dell,
-  salesforce, adobe, palantir, uber, lyft, airbnb, doordash, ebay, paypal, stripe, mastercard,
+export const US_COMPANY = `apple, iphone, amazon, google, alphabet, microsoft, meta, nvidia, tesla,
+  musk, spacex, xai, openai, anthropic, intel, AMD, qualcomm, broadcom, micron, oracle, IBM, cisco,
+  dell, salesforce, adobe, palantir, uber, lyft, airbnb, doordash, ebay, paypal, stripe, mastercard,
   coinbase, robinhood, kalshi, polymarket, netflix, disney, paramount, warner, comcast, universal,
-  verizon, AT&T, walmart, costco, starbucks, mcdonald, pepsico, coca cola, kraft, kellogg, nike, boeing,
-  lockheed, ford, general motors|electric, exxon*, chevron, pfizer, merck, eli lilly, abbvie, J&J,
-  jpmorgan, goldman, morgan stanley, citigroup, wells fargo, berkshire, blackrock, blackstone, KKR,
-  carlyle, apollo, bain, TPG, nasdaq, NYSE`;
+  verizon, AT&T, walmart, costco, starbucks, mcdonald, pepsico, coca cola, kraft, kellogg, nike,
+  boeing, lockheed, ford, general motors|electric, exxon*, chevron, pfizer, merck, eli lilly,
+  abbvie, J&J, jpmorgan, goldman, morgan stanley, citigroup, wells fargo, berkshire, blackrock,
+  blackstone, KKR, carlyle, apollo, bain, TPG, nasdaq, NYSE, thoma bravo, silver lake, elliott,
+  sequoia, andreessen, zuckerberg, bezos, johnson johnson, mattel, hasbro, FTX`;
