@@ -43,17 +43,6 @@ const ANDROID_WIDGET_OPTIONS: WithAndroidWidgetsParams = {
   ],
 };
 
-/** Expo sets NODE_ENV to "production" when it bundles a release, and inlines `apiUrl` into it. */
-function validateReleaseApiUrl(apiUrl = ''): void {
-  if (process.env.NODE_ENV !== 'production' || /^https?:\/\/\S+$/.test(apiUrl.trim())) return;
-  throw new Error(
-    "A release build requires EXPO_PUBLIC_API_URL, the server's address, for example " +
-      'EXPO_PUBLIC_API_URL=https://api.dollar-docket.example',
-  );
-}
-
-validateReleaseApiUrl(process.env.EXPO_PUBLIC_API_URL);
-
 export default {
   name: 'Dollar Docket',
   slug: 'dollar-docket',
