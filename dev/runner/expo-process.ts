@@ -58,6 +58,8 @@ export async function runExpo(
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
         EXPO_NO_TYPESCRIPT_SETUP: '1',
+        // Without a terminal nobody can open the debugger, so Expo need not download it.
+        EXPO_UNSTABLE_HEADLESS: String(!process.stdout.isTTY),
         REACT_NATIVE_PACKAGER_HOSTNAME: settings.reachableHost,
         ...project.environment,
         ...process.env,
