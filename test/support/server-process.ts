@@ -71,3 +71,9 @@ export async function fetchHealth(serverUrl: string): Promise<Health> {
 export async function waitForIngestion(serverUrl: string, timeoutMs?: number): Promise<void> {
   await waitUntil(async () => (await fetchHealth(serverUrl)).lastIngestedAt, timeoutMs);
 }
+
+/** Returns the first log entry whose `msg` field equals `message`. */
+export function findLogEntry(logLines: readonly string[], message: string): unknown {
+  const line = logLines.find((candidate) => candidate.includes(`"msg":"${message}"`));
+  return line === undefined ? undefined : JSON.parse(line);
+}
