@@ -1,4 +1,4 @@
-import { escapeUTF8 } from 'entities';
+import escapeHtml from 'escape-html';
 
 import type { StubRecord } from './article-list-file';
 
@@ -14,8 +14,8 @@ const STYLE_SHEET = `
 `;
 
 export function renderArticlePage(record: StubRecord): string {
-  const title = escapeUTF8(String(record.title));
-  const outletName = escapeUTF8(String(record.outletName));
+  const title = escapeHtml(String(record.title));
+  const outletName = escapeHtml(String(record.outletName));
   return `<!doctype html>
 <html lang="en">
 <head>
