@@ -85,7 +85,7 @@ async function queueFieldMatches(
     )
     insert into watch_alert_queues as queue (device_id, watch_id, story_ids, next_alert_at)
     select device_id, watch_id,
-      (array_agg("storyId" order by "changedAt" desc))[1:${MAX_QUEUED_STORY_COUNT}], ${now}
+      (array_agg("storyId" order by "changedAt" desc, "storyId"))[1:${MAX_QUEUED_STORY_COUNT}], ${now}
     from watch_matches
     group by device_id, watch_id
     on conflict (device_id, watch_id) do update
