@@ -14,13 +14,16 @@ export interface Configuration {
   trustedProxies: string[];
 }
 
-const proxyAddressSchema = z.union([
-  z.ipv4(),
-  z.ipv6(),
-  z.cidrv4(),
-  z.cidrv6(),
-  z.enum(['loopback', 'linklocal', 'uniquelocal']),
-]);
+/** A range of all addresses would let any client choose the address that rate limits count. */
+const proxyAddressSchema = z
+  .union([
+    z.ipv4(),
+    z.ipv6(),
+    z.cidrv4(),
+    z.cidrv6(),
+    z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  ])
+  .refine((address) => !address.endsWith('/0'));
 
 /** Each description completes the sentence "VARIABLE must be ...". */
 const environmentSchema = z.object({
@@ -46,9 +49,9 @@ const environmentSchema = z.object({
   INGEST_INTERVAL_SECONDS: z.coerce
     .number()
     .min(0.1)
-    .max(3600)
+    .max(86_400)
     .default(300)
-    .describe('a number from 0.1 to 3600'),
+    .describe('a number from 0.1 to 86400'),
   INGEST_BACKFILL_HOURS: z.coerce
     .number()
     .min(1)

@@ -1,17 +1,20 @@
 import pg from 'pg';
 
-const IP_ADDRESS = /\d{1,3}(\.\d{1,3}){3}|[\da-f]{0,4}(:[\da-f]{0,4}){3,7}|[\da-f]*::[\da-f]+/gi;
+/** IPv6 with "::" or at least six colons, which excludes a time of day, or else IPv4. */
+const IP_ADDRESS = /(?:[\da-f:]*::|(?:[\da-f]{1,4}:){6})[\da-f:.]*|\d{1,3}(?:\.\d{1,3}){3}/gi;
 
-// eslint-disable-next-line @typescript-eslint/consistent-type-definitions -- Fastify requires an index signature.
-type SerializedError = {
+interface SerializedError extends Record<string, unknown> {
   type: string;
   message: string;
   stack: string;
   cause?: SerializedError;
-};
+}
 
-/** The message and the detail of a PostgreSQL error can quote row values and parameters. */
-function describeDatabaseError({ code, routine, table, constraint }: pg.DatabaseError): string {
+function describeError(error: NodeJS.ErrnoException): string {
+  if (!(error instanceof pg.DatabaseError)) return error.message || String(error.code);
+
+  // The message and the detail of a PostgreSQL error can quote row values and parameters.
+  const { code, routine, table, constraint } = error;
   return `PostgreSQL error ${JSON.stringify({ code, routine, table, constraint })}`;
 }
 
@@ -19,11 +22,10 @@ function describeDatabaseError({ code, routine, table, constraint }: pg.Database
 export function serializeError(error: unknown): SerializedError {
   if (!(error instanceof Error)) return { type: typeof error, message: '', stack: '' };
 
-  const message = error instanceof pg.DatabaseError ? describeDatabaseError(error) : error.message;
   const stackLines = (error.stack ?? '').replace(error.message, '').split('\n');
   return {
     type: error.constructor.name,
-    message: message.replace(IP_ADDRESS, '[address]'),
+    message: describeError(error).replace(IP_ADDRESS, '[address]'),
     stack: stackLines.filter((line) => line.startsWith('    at ')).join('\n'),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };

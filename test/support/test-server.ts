@@ -3,6 +3,7 @@ import { onTestFinished } from 'vitest';
 
 import { systemClock } from '../../server/src/clock';
 import { createServer, type ServerDependencies } from '../../server/src/create-server';
+import { outboxPushSender } from '../../server/src/notifications/outbox-push-sender';
 
 type TestServerOptions = Pick<ServerDependencies, 'database'> &
   Partial<Omit<ServerDependencies, 'configuration'>> & {
@@ -20,6 +21,7 @@ export function createTestServer({ configuration, ...overrides }: TestServerOpti
   const logLines: string[] = [];
   const server = createServer({
     aggregator: { readFile: () => Promise.resolve(undefined) },
+    pushSender: outboxPushSender,
     clock: systemClock,
     logStream: { write: (line) => logLines.push(line) },
     configuration: {

@@ -1,5 +1,4 @@
-import { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { addAbortSignal, pipeline, Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 
 import { ThrottledError, type NewsAggregator } from './news-aggregator';
@@ -49,9 +48,10 @@ export class GdeltAggregator implements NewsAggregator {
         signal,
       });
       if (response.status === 200 && response.body) {
-        await pipeline(Readable.fromWeb(response.body, { signal }), createGunzip(), (chunks) =>
-          readJsonLines(chunks, FILE_LIMITS, onRecord),
-        );
+        const gunzip = addAbortSignal(signal, createGunzip());
+        // The callback is empty because iterating over `chunks` throws the error of either stream.
+        const chunks = pipeline(Readable.fromWeb(response.body), gunzip, () => undefined);
+        await readJsonLines(chunks, FILE_LIMITS, onRecord);
       } else {
         await response.body?.cancel();
         assertFileAbsent(response);

@@ -1,0 +1,94 @@
+import { gzipSync } from 'node:zlib';
+import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+
+import { startStubAggregator } from '../../../dev/stub-aggregator/stub-aggregator';
+import { waitUntil } from '../../../test/support/wait-until';
+import { GdeltAggregator } from './gdelt-aggregator';
+import { ThrottledError } from './news-aggregator';
+
+const FILE_TIME = new Date('2027-03-04T05:06:00Z');
+const RECORDS = Array.from({ length: 500 }, (_, index) => ({ title: `Headline ${index}` }));
+
+let stub;
+let receivedRecords;
+
+beforeEach(async () => {
+  stub = await startStubAggregator();
+  stub.addFile(FILE_TIME, RECORDS);
+  receivedRecords = [];
+});
+afterEach(() => {
+  vi.useRealTimers();
+  return stub.close();
+});
+
+function readFile({ baseUrl = stub.url, signal = new AbortController().signal } = {}) {
+  const collectRecord = (record) => receivedRecords.push(record);
+  return new GdeltAggregator(baseUrl).readFile(FILE_TIME, collectRecord, signal);
+}
+
+test('passes on the records of a file in order', async () => {
+  await readFile();
+
+  expect(receivedRecords).toEqual(RECORDS);
+});
+
+test('appends the UTC file path to the path of the base URL', async () => {
+  await readFile({ baseUrl: `${stub.url}/mirror/` });
+
+  expect(stub.requestedPaths).toEqual(['/mirror/gdeltv3/gal/20270304050600.gal.json.gz']);
+});
+
+test.each([403, 404])('treats status %i as a file without records', async (statusCode) => {
+  stub.setFault({ type: 'status', statusCode });
+
+  await readFile();
+
+  expect(receivedRecords).toEqual([]);
+});
+
+test.each([
+  [{ type: 'rate-limit', retryAfter: 120 }, 120_000],
+  [{ type: 'status', statusCode: 429 }, 0],
+])('throws ThrottledError for %o', async (fault, retryAfterMs) => {
+  stub.setFault(fault);
+
+  await expect(readFile()).rejects.toStrictEqual(new ThrottledError(retryAfterMs));
+});
+
+test.each([
+  ['unexpected status=500', { type: 'status', statusCode: 500 }],
+  ['unexpected status=204', { type: 'status', statusCode: 204 }],
+  ['incorrect header check', { type: 'html' }],
+  ['unexpected end of file', { type: 'truncated-gzip' }],
+  ['file exceeds maxLineCount=200000', { type: 'bytes', body: gzipSync('\n'.repeat(200_001)) }],
+])('rejects with "%s"', async (expectedMessage, fault) => {
+  stub.setFault(fault);
+
+  await expect(readFile()).rejects.toThrow(expectedMessage);
+});
+
+test.each([
+  ['no-response', () => stub.requestedPaths.length > 0],
+  ['stalled-body', () => receivedRecords.length > 0],
+])('times out after 30 seconds of the fault %s', async (type, isStalled) => {
+  stub.setFault({ type });
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const download = readFile();
+  await waitUntil(isStalled);
+
+  vi.advanceTimersByTime(30_000);
+
+  await expect(download).rejects.toThrow('download exceeds timeoutMs=30000');
+});
+
+test('rejects with the reason of an aborted signal', async () => {
+  stub.setFault({ type: 'stalled-body' });
+  const abortController = new AbortController();
+  const download = readFile({ signal: abortController.signal });
+  await waitUntil(() => receivedRecords.length > 0);
+
+  abortController.abort(new Error('shutdown'));
+
+  await expect(download).rejects.toThrow('shutdown');
+});
