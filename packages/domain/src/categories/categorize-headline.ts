@@ -1,7 +1,12 @@
 import type { CategoryKey } from './category';
 import { isForeignStory, REGION_KEYWORD_LISTS } from './foreign-story';
 import { buildKeywordIndex, findKeywordMatches, type KeywordMatch } from './keyword-index';
-import { collectKeywordLists, findMatchingRule, type KeywordRuleSet } from './keyword-rule';
+import {
+  buildRuleIndex,
+  collectKeywordLists,
+  findMatchingRule,
+  type KeywordRuleSet,
+} from './keyword-rule';
 import { BENEFITS_RULES } from './keywords/benefits';
 import { BRIBERY_RULES } from './keywords/bribery';
 import { CELEBRITY_HOMES_RULES } from './keywords/celebrity-homes';
@@ -17,7 +22,6 @@ import { SCAM_ALERTS_RULES } from './keywords/scam-alerts';
 import { TAX_CHANGES_RULES } from './keywords/tax-changes';
 import { TAX_CUSTOMS_RULES } from './keywords/tax-customs';
 import { TECH_AI_RULES } from './keywords/tech-ai';
-import { tokenizeHeadline } from './tokenize-headline';
 
 export type HeadlineDropReason = 'off_topic' | 'promotional' | 'foreign';
 
@@ -43,9 +47,11 @@ const RULE_SETS_BY_PRIORITY: [CategoryKey, KeywordRuleSet][] = [
   ['celebrity_homes', CELEBRITY_HOMES_RULES],
 ];
 
+const CATEGORY_RULE_INDEX = buildRuleIndex(RULE_SETS_BY_PRIORITY);
+const PROMOTION_RULE_INDEX = buildRuleIndex([['promotional', PROMOTION_RULES]]);
 const KEYWORD_INDEX = buildKeywordIndex([
-  ...RULE_SETS_BY_PRIORITY.flatMap(([, ruleSet]) => collectKeywordLists(ruleSet)),
-  ...collectKeywordLists(PROMOTION_RULES),
+  ...collectKeywordLists(CATEGORY_RULE_INDEX),
+  ...collectKeywordLists(PROMOTION_RULE_INDEX),
   ...REGION_KEYWORD_LISTS,
 ]);
 
@@ -66,21 +72,16 @@ function listMatchedKeywords(headline: string, matches: KeywordMatch[]): string[
  * The outlet's lower-case `hostname` only helps to decide whether the story concerns the US.
  */
 export function categorizeHeadline(headline: string, hostname: string): Categorization {
-  const matches = findKeywordMatches(KEYWORD_INDEX, tokenizeHeadline(headline));
-  for (const [category, ruleSet] of RULE_SETS_BY_PRIORITY) {
-    const rule = findMatchingRule(ruleSet, matches);
-    if (rule === undefined) continue;
-    if (findMatchingRule(PROMOTION_RULES, matches))
-      return { status: 'dropped', reason: 'promotional' };
-    if (isForeignStory(category, matches, hostname))
-      return { status: 'dropped', reason: 'foreign' };
-
-    const ruleMatches = rule.required.flatMap((list) => matches.get(list) ?? []);
-    return {
-      status: 'categorized',
-      category,
-      matchedKeywords: listMatchedKeywords(headline, ruleMatches),
-    };
+  const matches = findKeywordMatches(KEYWORD_INDEX, headline);
+  const rule = findMatchingRule(CATEGORY_RULE_INDEX, matches);
+  if (rule === undefined) return { status: 'dropped', reason: 'off_topic' };
+  if (findMatchingRule(PROMOTION_RULE_INDEX, matches) !== undefined) {
+    return { status: 'dropped', reason: 'promotional' };
   }
-  return { status: 'dropped', reason: 'off_topic' };
+  if (isForeignStory(rule.label, matches, hostname))
+    return { status: 'dropped', reason: 'foreign' };
+
+  const ruleMatches = rule.required.flatMap((list) => matches.get(list) ?? []);
+  const matchedKeywords = listMatchedKeywords(headline, ruleMatches);
+  return { status: 'categorized', category: rule.label, matchedKeywords };
 }

@@ -1,7 +1,7 @@
 import { CATEGORIES, type CategoryKey } from './category';
 import type { KeywordMatches } from './keyword-index';
 import { FOREIGN_PARTY, GLOBAL_CRYPTO_CASE, SANCTIONED_COUNTRY } from './keywords/other-countries';
-import { DOLLAR_AMOUNT } from './keywords/shared-vocabulary';
+import { CONSUMER_WARNING, DOLLAR_AMOUNT } from './keywords/shared-vocabulary';
 import { US_COMPANY, US_PARTY } from './keywords/united-states';
 import { getOutletRegion } from './outlet-region';
 
@@ -11,6 +11,7 @@ export const REGION_KEYWORD_LISTS = [
   FOREIGN_PARTY,
   SANCTIONED_COUNTRY,
   GLOBAL_CRYPTO_CASE,
+  CONSUMER_WARNING,
   DOLLAR_AMOUNT,
 ];
 
@@ -31,9 +32,12 @@ export function isForeignStory(
   if (matches.has(SANCTIONED_COUNTRY)) return category !== 'laundering_sanctions';
   if (outletRegion === 'unknown' || matches.has(US_COMPANY)) return false;
 
-  // The headline names no country. Deals and crypto cases are reported worldwide, whereas an
-  // outlet's unqualified tax, rate or court story is about its home country.
-  const isGlobalTopic = isBigMoney || category === 'crypto';
+  // The headline names no country. Deals, crypto cases and scam advice apply worldwide, whereas
+  // an outlet's unqualified tax, rate or court story is about its home country.
+  const isGlobalTopic =
+    isBigMoney ||
+    category === 'crypto' ||
+    (category === 'scam_alerts' && matches.has(CONSUMER_WARNING));
   const hasDollarAmount = matches.has(DOLLAR_AMOUNT);
   return outletRegion === 'international'
     ? !(isGlobalTopic || hasDollarAmount)

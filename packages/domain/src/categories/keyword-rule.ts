@@ -1,8 +1,9 @@
-import type { KeywordList, KeywordMatches } from './keyword-index';
+import type { KeywordMatches } from './keyword-index';
+import type { KeywordList } from './keyword-list';
 
-interface KeywordRule {
+export interface KeywordRule {
   /** Every list must match. */
-  required: KeywordList[];
+  required: [KeywordList, ...KeywordList[]];
   /** No list may match. */
   excluded?: KeywordList[];
 }
@@ -13,18 +14,50 @@ export interface KeywordRuleSet {
   excluded?: KeywordList[];
 }
 
-export function collectKeywordLists({ rules, excluded = [] }: KeywordRuleSet): KeywordList[] {
-  return [...excluded, ...rules.flatMap((rule) => [...rule.required, ...(rule.excluded ?? [])])];
+interface IndexedRule<Label> extends Required<KeywordRule> {
+  label: Label;
+  /** The lowest rank wins. */
+  rank: number;
 }
 
-/** Returns the first rule of `ruleSet` that `matches` satisfies. */
-export function findMatchingRule(
-  ruleSet: KeywordRuleSet,
+/** Rules by their first required list, so that a headline is tested against few of them. */
+type RuleIndex<Label> = Map<KeywordList, IndexedRule<Label>[]>;
+
+/** Indexes labelled rule sets, which are given in priority order. */
+export function buildRuleIndex<Label>(ruleSets: [Label, KeywordRuleSet][]): RuleIndex<Label> {
+  const index: RuleIndex<Label> = new Map();
+  let rank = 0;
+  for (const [label, { rules, excluded: sharedExcluded = [] }] of ruleSets) {
+    for (const { required, excluded = [] } of rules) {
+      const rule = { label, rank: rank++, required, excluded: [...excluded, ...sharedExcluded] };
+      index.set(required[0], [...(index.get(required[0]) ?? []), rule]);
+    }
+  }
+  return index;
+}
+
+export function collectKeywordLists(index: RuleIndex<unknown>): KeywordList[] {
+  return [...index.values()].flat().flatMap((rule) => [...rule.required, ...rule.excluded]);
+}
+
+function isRuleSatisfied(
+  { required, excluded }: IndexedRule<unknown>,
   matches: KeywordMatches,
-): KeywordRule | undefined {
-  const hasMatch = (list: KeywordList): boolean => matches.has(list);
-  if (ruleSet.excluded?.some(hasMatch)) return undefined;
-  return ruleSet.rules.find(
-    (rule) => rule.required.every(hasMatch) && !rule.excluded?.some(hasMatch),
-  );
+): boolean {
+  return required.every((list) => matches.has(list)) && !excluded.some((list) => matches.has(list));
+}
+
+/** Returns the first rule in priority order that `matches` satisfies. */
+export function findMatchingRule<Label>(
+  index: RuleIndex<Label>,
+  matches: KeywordMatches,
+): IndexedRule<Label> | undefined {
+  let firstRule: IndexedRule<Label> | undefined;
+  for (const list of matches.keys()) {
+    for (const rule of index.get(list) ?? []) {
+      const hasPriority = firstRule === undefined || rule.rank < firstRule.rank;
+      if (hasPriority && isRuleSatisfied(rule, matches)) firstRule = rule;
+    }
+  }
+  return firstRule;
 }

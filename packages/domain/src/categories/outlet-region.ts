@@ -12,7 +12,7 @@ const GENERIC_COUNTRY_CODE_SUFFIX = /(?<!\.com|\.gov)\.(?:us|ai|cc|co|fm|gg|io|l
 const INTERNATIONAL_OUTLETS = `aljazeera bbc channelnewsasia dailymail economist ft theepochtimes
   theguardian`;
 
-const FOREIGN_OUTLETS = `biggo business-standard cgtn chosun dailysabah dawn dw ekathimerini elpais
+const FOREIGN_OUTLETS = `biggo businessstandard cgtn chosun dailysabah dawn dw ekathimerini elpais
   euronews financialexpress financialpost firstpost france24 gadgets360 gmanetwork gulfnews haaretz
   hespress jpost livemint moneycontrol myjoyonline nationalpost ndtv news18 news24 omanobserver
   pakobserver philstar premiumtimesng punchng rappler saharareporters scmp sky straitstimes
@@ -40,13 +40,12 @@ const FOREIGN_PLACE = new RegExp([...parseNames(FOREIGN_PLACES), 'india(?!na)'].
 
 export function getOutletRegion(hostname: string): OutletRegion {
   if (US_GOVERNMENT_SUFFIX.test(hostname)) return 'us_government';
-  for (const label of hostname.split('.')) {
+  const unhyphenatedHostname = hostname.replaceAll('-', '');
+  for (const label of unhyphenatedHostname.split('.')) {
     const region = REGION_BY_HOSTNAME_LABEL.get(label);
     if (region !== undefined) return region;
   }
   const hasForeignSuffix =
     COUNTRY_CODE_SUFFIX.test(hostname) && !GENERIC_COUNTRY_CODE_SUFFIX.test(hostname);
-  return hasForeignSuffix || FOREIGN_PLACE.test(hostname.replaceAll('-', ''))
-    ? 'foreign'
-    : 'unknown';
+  return hasForeignSuffix || FOREIGN_PLACE.test(unhyphenatedHostname) ? 'foreign' : 'unknown';
 }

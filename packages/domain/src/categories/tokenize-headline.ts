@@ -1,7 +1,14 @@
+import { extractAmount } from '../amounts/extract-amount';
 import { foldText } from '../text/fold-text';
 
-/** A dollar amount, an amount in another currency, a percentage, a number, a capitalized word. */
-export const TOKEN_CLASSES = ['$', '¤', '%', '#', '@'] as const;
+export const TOKEN_CLASSES = [
+  '<amount>', // US dollars
+  '<millions>', // one million US dollars or more
+  '<foreign-amount>',
+  '<percent>',
+  '<number>',
+  '<name>', // any capitalized word
+] as const;
 
 type TokenClass = (typeof TOKEN_CLASSES)[number];
 
@@ -10,45 +17,50 @@ export interface HeadlineToken {
   word: string;
   /** The original case, without the periods of an abbreviation. */
   casedWord: string;
-  tokenClass: TokenClass | null;
+  tokenClasses: TokenClass[];
   startIndex: number;
   endIndex: number;
 }
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)*`;
-const CURRENCY_SYMBOL = String.raw`(?:[A-Z]{0,3}\$|[£€₹₦¥₱₩]|(?:Rs\.?|RM|Rp|Tk|K?Sh|AED|GH[S₵¢]) ?)`;
-const AMOUNT = String.raw`${CURRENCY_SYMBOL}${NUMBER}(?:[ -]?(?:[MmBb]|[Tt]r)illion|[A-Za-z]*)`;
+const CURRENCY_SYMBOL = String.raw`(?:[A-Z]{0,3}\$|[£€₹₦¥₱₩]|Rs\.?|RM|Rp|Tk|K?Shs?|AED|GH[S₵¢]) ?`;
+const AMOUNT = String.raw`${CURRENCY_SYMBOL}${NUMBER}(?:[ -](?:[MmBb]|[Tt][Rr])(?:illion|ILLION|l?n)\b|[A-Za-z]*)`;
 const ABBREVIATION = String.raw`(?:[A-Za-z]\.)+[A-Za-z]\b\.?`;
-const POSSESSIVE_SUFFIX = String.raw`\b['\u2019][Ss]\b`;
 const WORD = String.raw`[A-Za-z\u00c0-\u024f][A-Za-z\d\u00c0-\u024f\u0300-\u036f]*(?:&[A-Z]\b)?`;
+const POSSESSIVE_SUFFIX = String.raw`['\u2019][Ss]\b`;
 const TOKEN = new RegExp(
   [AMOUNT, `${NUMBER}(?:%|[A-Za-z\\d]*)`, ABBREVIATION, WORD, POSSESSIVE_SUFFIX].join('|'),
   'g',
 );
+const AMOUNT_TOKEN = new RegExp(`^${AMOUNT}`);
+const NUMBER_TOKEN = new RegExp(`^${NUMBER}$`);
+const CAPITALIZED_TOKEN = /^[A-Z\u00c0-\u00de]/;
 const NON_LETTER = /[^A-Za-z]/;
+const DIGIT = /\d/;
 
-const TOKEN_CLASS_PATTERNS: [TokenClass, RegExp][] = [
-  ['$', /^(?:US)?\$/],
-  ['¤', new RegExp(`^${AMOUNT}`)],
-  ['%', /%$/],
-  ['#', new RegExp(`^${NUMBER}$`)],
-  ['@', /^\p{Lu}/u],
-];
+function classifyToken(text: string): TokenClass[] {
+  if (!DIGIT.test(text)) return CAPITALIZED_TOKEN.test(text) ? ['<name>'] : [];
+  const amount = extractAmount(text);
+  if (amount !== null) return amount.amountUsd >= 1e6 ? ['<amount>', '<millions>'] : ['<amount>'];
+  if (AMOUNT_TOKEN.test(text)) return ['<foreign-amount>'];
+  if (text.endsWith('%')) return ['<percent>'];
+  return NUMBER_TOKEN.test(text) ? ['<number>'] : [];
+}
 
 function createToken(text: string, startIndex: number): HeadlineToken {
   const endIndex = startIndex + text.length;
-  // Nine tokens in ten consist of ASCII letters and need no folding.
+  // Most tokens consist of ASCII letters, and need neither folding nor pattern tests.
   if (!NON_LETTER.test(text)) {
     const word = text.toLowerCase();
-    const tokenClass = text.charCodeAt(0) === word.charCodeAt(0) ? null : '@';
-    return { word, casedWord: text, tokenClass, startIndex, endIndex };
+    const tokenClasses: TokenClass[] = text.charCodeAt(0) === word.charCodeAt(0) ? [] : ['<name>'];
+    return { word, casedWord: text, tokenClasses, startIndex, endIndex };
   }
   const casedWord = text.replaceAll('.', '');
-  const tokenClass = TOKEN_CLASS_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
-  return { word: foldText(casedWord), casedWord, tokenClass, startIndex, endIndex };
+  const tokenClasses = classifyToken(text);
+  return { word: foldText(casedWord), casedWord, tokenClasses, startIndex, endIndex };
 }
 
-/** Splits at spaces, hyphens and punctuation. An amount is one token, and so is a possessive "'s". */
+/** Splits at spaces, hyphens and punctuation. An amount is one token, as is a possessive "'s". */
 export function tokenizeHeadline(headline: string): HeadlineToken[] {
   const tokens: HeadlineToken[] = [];
   for (let match = TOKEN.exec(headline); match !== null; match = TOKEN.exec(headline)) {

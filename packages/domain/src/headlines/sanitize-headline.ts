@@ -13,14 +13,13 @@ const WIRE_PREFIX =
   /^(?:(?:UPDATE \d+|WRAPUP \d+|EXCLUSIVE|Exclusive|CORRECTED|REFILE|RPT|BRIEF)-(?=[A-Z]))+/;
 
 /** GDELT may put spaces around punctuation: "$3 . 5 million", "$250 , 000", "Acme , Globex". */
-const SPACED_NUMBER_SEPARATOR = /(?<=\d) (\.(?= \d)|,(?= \d{3}\b)) /g;
-const SPACE_BEFORE_PUNCTUATION = / (?=[,.:;?!%](?: |$))/g;
+const SPACE_AROUND_PUNCTUATION =
+  / (?:(?=[,.:;?!%](?: |$))|(?<=\d \. )(?=\d)|(?<=\d , )(?=\d{3}\b))/g;
 
 /** Returns `title` as plain text without the outlet's name and editorial prefixes. */
 export function sanitizeHeadline(title: string, outlet: OutletIdentity): string {
   return stripOutletName(sanitizeText(title), outlet)
-    .replace(SPACED_NUMBER_SEPARATOR, '$1')
-    .replace(SPACE_BEFORE_PUNCTUATION, '')
+    .replace(SPACE_AROUND_PUNCTUATION, '')
     .replace(WIRE_PREFIX, '')
     .replace(EDITORIAL_PREFIX, '');
 }

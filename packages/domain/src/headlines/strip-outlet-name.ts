@@ -6,9 +6,9 @@ export interface OutletIdentity {
   hostname: string;
 }
 
-const SEGMENT_SEPARATOR = /(?:^| )(?:[-|\u2013\u2014\u2022\u00b7\u00bb]|--|::) /g;
+const SEPARATOR = /((?:^| )(?:[-|\u2013\u2014\u2022\u00b7\u00bb]|--|::) )/;
 
-/** Reduces "The Example Times", "example-times" and "ExampleTimes" to one comparable key. */
+/** Reduces "The Example Times", " - example-times" and "ExampleTimes" to one comparable key. */
 function getNameKey(name: string): string {
   return foldText(name)
     .replace(/[^\p{L}\d]/gu, '')
@@ -16,25 +16,25 @@ function getNameKey(name: string): string {
 }
 
 function listOutletKeys({ outletName, hostname }: OutletIdentity): string[] {
-  const labels = hostname.split('.').slice(0, -1);
-  return [outletName, hostname, ...labels].map(getNameKey).filter((key) => key !== '');
+  const siteName = hostname.split('.').at(-2) ?? '';
+  return [outletName, hostname, siteName].map(getNameKey).filter((key) => key !== '');
 }
 
 /**
- * Removes the suffix that starts with the outlet's name or hostname, as in " - Example Times" and
- * " | Example Times | Business". Any other text after a dash belongs to the headline.
+ * Removes the outlet's name or hostname, where a separator sets it apart. After the headline, the
+ * rest of the title goes with it, as in " | Example Times | Business".
  */
 export function stripOutletName(title: string, outlet: OutletIdentity): string {
-  const separators = [...title.matchAll(SEGMENT_SEPARATOR)];
-  if (separators.length === 0) return title;
+  if (!SEPARATOR.test(title)) return title === outlet.outletName ? '' : title;
 
   const outletKeys = listOutletKeys(outlet);
-  const suffixSeparator = separators.find((separator, separatorIndex) => {
-    const startIndex = separator.index + separator[0].length;
-    const nextSegment = title.slice(startIndex, separators[separatorIndex + 1]?.index);
-    return [nextSegment, title.slice(startIndex)].some((text) =>
-      outletKeys.includes(getNameKey(text)),
-    );
-  });
-  return title.slice(0, suffixSeparator?.index);
+  // Segments have even indexes, and separators have odd indexes.
+  const parts = title.split(SEPARATOR);
+  for (let index = 2; index < parts.length; index += 2) {
+    const candidateNames = new Set([parts[index] ?? '', parts.slice(index).join('')]);
+    if ([...candidateNames].some((name) => outletKeys.includes(getNameKey(name)))) {
+      return parts.slice(0, index - 1).join('');
+    }
+  }
+  return outletKeys.includes(getNameKey(parts[0] ?? '')) ? parts.slice(2).join('') : title;
 }

@@ -10,11 +10,14 @@ const BENEFIT_PROGRAM = `SNAP, snap fraud|benefit, EBT, WIC, TANF,
   public|government assistance|benefit, rental|housing assistance|voucher|aid|benefit|stabilization,
   student|financial aid, FAFSA, pell grant,
   disability|veteran|VA|survivor benefit|payment|compensation, federal|retirement benefit,
-  veterans affairs, child nutrition, meal|nutrition|food program, feeding our future,
-  government|federal fund|money, benefit|disability fraud*|cheat|theft|scheme, ghost student`;
+  veterans affairs, child nutrition, meal|nutrition|food program|scheme,
+  feeding hungry|children|kids, feeding our future, government|federal fund|money,
+  benefit|disability fraud*|cheat|theft|scheme, ghost student`;
 
 /** Subjects that indicate a benefit program only next to fraud. */
 const AID_SUBJECT = `covid, pandemic, coronavirus, daycare, childcare, day|child care, homeless*`;
+
+const OTHER_WELFARE = `animal|child|police welfare, welfare check`;
 
 export const BENEFITS_RULES: KeywordRuleSet = {
   rules: [
@@ -22,21 +25,22 @@ export const BENEFITS_RULES: KeywordRuleSet = {
     {
       required: [
         BENEFIT_PROGRAM,
-        `${FRAUD}, ${THEFT}, scheme, false claim|statement, falsif*, misus*, improperly, ineligible,
+        `${FRAUD}, ${THEFT}, scheme, false, fake, faked, falsif*, misspent, misus*, improperly, ineligible,
         lied, lying, illegally, dead|deceased mother|father|parent|relative, allegation`,
         ENFORCEMENT,
       ],
-      excluded: ['trump administration|admin'],
+      excluded: ['trump administration|admin, fact check'],
     },
     {
       required: [
-        'SNAP, EBT, food stamp, disability|unemployment|security|VA benefit',
+        'SNAP, EBT, food stamp, ghost student, disability|unemployment|security|VA benefit',
         `${THEFT}, trafficking, skim*`,
       ],
       excluded: ['trump, republican, GOP'],
     },
     { required: [AID_SUBJECT, 'fraud*, defraud*, bilk*'] },
-    { required: [AID_SUBJECT, `${SCAM}, scheme`, '$', ENFORCEMENT] },
+    { required: [AID_SUBJECT, `${SCAM}, scheme`, '<amount>', ENFORCEMENT] },
+    { required: ['PPP loan|lawsuit|fund|money, paycheck protection, EIDL', ENFORCEMENT] },
   ],
-  excluded: [CONSUMER_WARNING],
+  excluded: [CONSUMER_WARNING, OTHER_WELFARE],
 };

@@ -9,17 +9,23 @@ const CORRUPTION_CRIME = `brib*, kickback, embezzl*, FCPA, foreign corrupt pract
 const CORRUPTION_CASE = `${PROSECUTION}, charge, trial, case, probe, investigation, inquiry, jury,
   verdict, raid, subpoena*, sting, scandal, scheme, allegation, alleged, crackdown, FBI, feds`;
 
-const POSITION_OF_TRUST = `treasurer, bookkeeper, comptroller, controller, CFO,
+const PUBLIC_OFFICIAL = `mayor, councilman, councilwoman, councilmember, council member, alderman,
+  commissioner, lawmaker, congressman, congresswoman, state senator|representative,
+  former|ex sheriff|official|judge`;
+
+const POSITION_OF_TRUST = `${PUBLIC_OFFICIAL}, treasurer, bookkeeper, comptroller, controller, CFO,
   chief financial officer, accountant, office|finance|payroll|business manager,
-  executive|finance director, clerk, mayor, councilman, councilwoman, councilmember, commissioner,
-  superintendent, trustee, lawmaker,
-  former|ex sheriff|official|employee|executive|director|president, union president|official|leader,
+  executive|finance director, clerk, superintendent, trustee,
+  former|ex employee|executive|director|president, union president|official|leader,
   from employer|nonprofit|church|charity|union|company|client, from his|her|former employer,
   public|campaign fund`;
 
 export const BRIBERY_RULES: KeywordRuleSet = {
   rules: [
-    { required: [CORRUPTION_CRIME], excluded: ['voter, kid, toddler, player, game, season'] },
+    {
+      required: [CORRUPTION_CRIME],
+      excluded: ['voter, kid, toddler, player, game, season, star, movie, film, it|is|as a bribe'],
+    },
     { required: [CORRUPTION_CRIME, PROSECUTION] },
     {
       required: ['corruption', CORRUPTION_CASE],
@@ -27,5 +33,13 @@ export const BRIBERY_RULES: KeywordRuleSet = {
     },
     { required: ['corrupt', PROSECUTION] },
     { required: [POSITION_OF_TRUST, THEFT, `${MONEY}, fund, money`, ENFORCEMENT] },
+    { required: ['treasurer, bookkeeper', THEFT, ENFORCEMENT] },
+    {
+      required: [
+        PUBLIC_OFFICIAL,
+        'extortion, graft, quid pro quo, straw donor, illegal gratuit*, took|taking|accept* cash, misus* public|campaign|city|county|of',
+        PROSECUTION,
+      ],
+    },
   ],
 };

@@ -1,6 +1,5 @@
 import type { KeywordRuleSet } from '../keyword-rule';
 import { PERSON_NAME } from './given-names';
-import { MONEY } from './shared-vocabulary';
 
 const LUXURY_HOME = `mansion, megamansion, penthouse, townhouse, brownstone, villa, chateau`;
 
@@ -14,7 +13,8 @@ const SALE = `list, listed, listing, relist*, sell, sold, selling, sale, buy, bo
 const FAMOUS_PERSON = `star, superstar, celebrity, actor, actress, singer, rapper, musician, rocker,
   comedian, supermodel, filmmaker, TV|show host, legend, icon, billionaire, mogul, tycoon, heiress,
   NFL, NBA, MLB, NHL, quarterback, hall of famer, oscar|grammy|emmy winner|winning, kardashian,
-  jenner`;
+  jenner, founder, CEO, oprah, rihanna, adele, madonna, cher, beyonce, drake, eminem, diddy,
+  shakira, zendaya, bezos, zuckerberg, musk, obama, childhood home`;
 
 /** Uses of "home", "house" and "estate" that are not one person's residence. */
 const UNRELATED_CONTEXT = `white|auction|fashion|publishing|opera|waffle|full house,
@@ -28,15 +28,27 @@ const UNRELATED_CONTEXT = `white|auction|fashion|publishing|opera|waffle|full ho
 /** Automated property reports, commercial deals, and places in the possessive. */
 const PROPERTY_REPORT = `single family, bedroom home|house|residence|condo sells|sold,
   estate transfer|transaction, apartment|condo complex|building|community|tower|project|portfolio,
-  # unit, developer, LLC, resort, median, beach|county|city|island|valley|area|york 's,
+  <number> unit, developer, LLC, resort, median,
+  beach|county|city|island|valley|area|york|air|francisco|diego 's, inspired,
   's most|priciest|largest`;
 
 export const CELEBRITY_HOMES_RULES: KeywordRuleSet = {
   rules: [
-    { required: [`${PERSON_NAME}, ${FAMOUS_PERSON}, @ @ 's, owned by @ @`, HOME, SALE, MONEY] },
-    { required: [`${PERSON_NAME}, ${FAMOUS_PERSON}, @ @ 's`, LUXURY_HOME, SALE] },
     {
-      required: ['@ @ lists|listed|relists|sells|sold|buys|bought|unloads|offloads', HOME, MONEY],
+      required: [
+        `${PERSON_NAME}, ${FAMOUS_PERSON}, <name> <name> 's, owned by <name> <name>`,
+        HOME,
+        SALE,
+        '<millions>, on|hits the market',
+      ],
+    },
+    { required: [`${PERSON_NAME}, ${FAMOUS_PERSON}, <name> <name> 's`, LUXURY_HOME, SALE] },
+    {
+      required: [
+        '<name> <name> lists|listed|relists|sells|sold|buys|bought|unloads|offloads',
+        HOME,
+        '<millions>',
+      ],
       excluded: [
         `mansion|home|house|estate|penthouse|ranch|condo|couple|family|man|woman list*|sell*|sold|buys|bought`,
       ],

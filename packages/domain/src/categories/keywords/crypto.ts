@@ -9,7 +9,10 @@ const LOSS = `hack, hacked, hacker, exploit, exploited, exploiter, drain*, breac
 
 export const CRYPTO_RULES: KeywordRuleSet = {
   rules: [
-    { required: [CRYPTOCURRENCY, CRYPTO_CRIME] },
+    {
+      required: [CRYPTOCURRENCY, CRYPTO_CRIME],
+      excluded: ['bitcoin|crypto a fraud|scam|ponzi, is a fraud|scam|ponzi'],
+    },
     { required: [CRYPTOCURRENCY, LOSS, MONEY] },
     {
       required: [
@@ -20,9 +23,9 @@ export const CRYPTO_RULES: KeywordRuleSet = {
     { required: ['rug pull, crypto|cryptocurrency|bitcoin|defi hack|hacker|crime|criminal'] },
     {
       required: [
-        'exchange, protocol, wallet, token, bridge, ledger',
+        'exchange, protocol, wallet, token, bridge, ledger, pool, vault',
         'hack, hacked, exploit, drain*',
-        '$',
+        '<amount>',
       ],
     },
   ],

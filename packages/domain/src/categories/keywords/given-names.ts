@@ -17,4 +17,4 @@ const GIVEN_NAMES = `aaron adam alan alec alex alicia amanda amy andrew andy ang
   william woody zac zach zoe`;
 
 /** A common given name followed by a capitalized word. Names that are also US places are absent. */
-export const PERSON_NAME = GIVEN_NAMES.split(/\s+/).join('|') + ' @';
+export const PERSON_NAME = GIVEN_NAMES.split(/\s+/).join('|') + ' <name>';

@@ -1,5 +1,13 @@
 import type { KeywordRuleSet } from '../keyword-rule';
-import { CONSUMER_WARNING, ENFORCEMENT, FRAUD, SCAM, THEFT } from './shared-vocabulary';
+import {
+  CONSUMER_WARNING,
+  ENFORCEMENT,
+  FALSE_CLAIMS,
+  FRAUD,
+  PROSECUTION,
+  SCAM,
+  THEFT,
+} from './shared-vocabulary';
 
 const HEALTH_PROGRAM = `medicare, medicaid, medi cal, masshealth, tenncare, mainecare, soonercare,
   AHCCCS, tricare, obamacare, ACA, affordable care act, CMS, healthcare, health care,
@@ -10,26 +18,36 @@ const PROVIDER = `doctor, physician, surgeon, cardiologist, psychiatrist, psycho
   pharma*, drugmaker, hospital, clinic, lab, laborator*, medical, behavioral health,
   health system|center|provider|company, telehealth, telemedicine, ambulance, patient, prescription,
   genetic test*, diagnostic, test|testing billing, DME, wound care|graft, skin substitute, autism,
-  sober living|home, addiction|treatment center, urgent care`;
+  sober living|home, addiction|treatment center, urgent|senior|personal care, adult day`;
 
-const BILLING_FRAUD = `false claim, kickback, overbill*, upcod*, stark law, medically unnecessary,
-  billing fraud|scheme|scam|allegation, false|fraudulent|improper|phantom billing|claim,
-  falsely|fraudulently|improperly billed|billing,
+const BILLING_FRAUD = `${FALSE_CLAIMS}, kickback, risk adjustment|score,
+  false|invalid|unsupported diagnos*|prescription|timesheet, referring doctor|physician,
+  illegal|improper|paid referral, overbill*, upcod*, stark law, medically unnecessary,
+  billing fraud|scheme|scam|allegation, false|fraudulent|improper|phantom billing,
+  fraudulent|improper claim, falsely|fraudulently|improperly billed|billing,
   unnecessary test|testing|procedure|surgeries|service`;
+
+const OTHER_CRIME = `investor, investment, securities, PPP, relief, loan, unemployment, disability,
+  romance, voter, election, visa, research, embezzl*, murder, distribut*, trafficking, fentanyl,
+  oxycodone`;
 
 export const HEALTHCARE_RULES: KeywordRuleSet = {
   rules: [
     { required: [HEALTH_PROGRAM, FRAUD], excluded: [SCAM] },
     { required: [HEALTH_PROGRAM, BILLING_FRAUD] },
-    { required: [HEALTH_PROGRAM, `${FRAUD}, ${THEFT}, scheme, billing, billed`, ENFORCEMENT] },
-    { required: [PROVIDER, BILLING_FRAUD] },
     {
-      required: [PROVIDER, 'fraud*, defraud*, bilk*', `${ENFORCEMENT}, $`],
-      excluded: [
-        `investor, investment, securities, PPP, relief, loan, unemployment, disability, romance,
-        voter, election, visa, research, embezzl*`,
+      required: [
+        HEALTH_PROGRAM,
+        `${FRAUD}, ${THEFT}, scheme, billing, billed, falsif*, inflated, inflating`,
+        ENFORCEMENT,
       ],
     },
+    { required: [PROVIDER, BILLING_FRAUD] },
+    {
+      required: [PROVIDER, 'fraud*, defraud*, bilk*', `${ENFORCEMENT}, <amount>`],
+      excluded: [OTHER_CRIME],
+    },
+    { required: [PROVIDER, 'scheme', '<millions>', PROSECUTION], excluded: [OTHER_CRIME] },
   ],
   excluded: [CONSUMER_WARNING],
 };

@@ -9,10 +9,12 @@ import {
   THEFT,
 } from './shared-vocabulary';
 
-const INVESTMENT_CRIME = `insider trading|trade|trader, pump and dump, boiler room,
+const INVESTMENT_CRIME = `insider trading|trader, pump and dump, boiler room,
   securities|investment|investor|stock|commodities|commodity|accounting|forex|trading|affinity fraud*,
-  market|stock manipulation, investment scam*, fake|bogus|phony|sham|fraudulent investment,
+  stock manipulation, investment scam*, fake|bogus|phony|sham|fraudulent investment,
   cooked|cooking the books`;
+
+const PONZI_SCHEME = `ponzi, pyramid scheme`;
 
 const INVESTOR = `investor, investment, securities, commodities, shareholder, hedge fund, forex,
   financial adviser|advisor|planner, stockbroker, broker dealer, fund|money|wealth manager,
@@ -23,13 +25,14 @@ const MARKET_REGULATOR = `SEC, CFTC, FINRA, securities and exchange commission`;
 export const INVESTMENT_PONZI_RULES: KeywordRuleSet = {
   rules: [
     { required: [INVESTMENT_CRIME] },
+    // Political speech calls a disliked program "a Ponzi scheme".
     {
-      required: [
-        'ponzi, pyramid scheme',
-        `${ENFORCEMENT}, ${MONEY}, ${MARKET_REGULATOR}, investor, victim, receiver, bankrupt*, collaps*`,
+      required: [PONZI_SCHEME],
+      excluded: [
+        'social security, medicare, is|like|as|just a, a giant|massive|legal, call|called|calling, brand|branded',
       ],
-      excluded: ['social security'],
     },
+    { required: [PONZI_SCHEME, `${PROSECUTION}, ${MARKET_REGULATOR}, accused, alleged, investor`] },
     {
       required: [
         INVESTOR,
@@ -38,7 +41,21 @@ export const INVESTMENT_PONZI_RULES: KeywordRuleSet = {
     },
     { required: [INVESTOR, FRAUD, ENFORCEMENT] },
     { required: [INVESTOR, `${THEFT}, scheme, cheat*, lying, lied`, PROSECUTION] },
-    { required: ['misled|misleading|deceiving|deceived|cheating|cheated investors'] },
+    {
+      required: [
+        'investors, shareholders',
+        'misled, misleading, deceiv*, cheated, cheating',
+        ENFORCEMENT,
+      ],
+    },
+    {
+      required: [
+        'inflated|inflating|faked|faking|overstat*|falsif* revenue|earnings|profit|sales, market manipulation',
+        ENFORCEMENT,
+      ],
+    },
+    { required: ['trader', 'spoofing, manipulat*, front running', ENFORCEMENT] },
+    { required: ['startup, fintech', 'founder, CEO', 'fraud, defraud*', ENFORCEMENT] },
     { required: [MARKET_REGULATOR, `${FRAUD}, ${THEFT}, scheme, manipulat*, spoofing, mislead*`] },
     // The SEC is also a college sports conference.
     { required: ['SEC|CFTC charges|charged|sues|accuses'], excluded: [SPORTS] },

@@ -15,11 +15,12 @@ const SANCTIONS = `sanction, sanctioned, sanctioning`;
 
 const US_AUTHORITY = `US, united states, american, treasury, washington, white house, congress,
   senate, senator, house, state department, lawmaker, republican, democrat, GOP, DOJ, feds, trump,
-  biden, vance, rubio, bessent`;
+  biden, vance, rubio, bessent, energy|commerce|state secretary`;
 
 /** Courts, professional boards and leagues also impose sanctions. */
 const DISCIPLINARY_CONTEXT = `${SPORTS}, lawyer, attorney, law firm, motion, contempt, misconduct,
-  ethics, judge sanctions|threatens|orders|imposes, league, student, school, university, doping`;
+  ethics, judge sanctions|threatens|orders|imposes|warns, deposition, defamation, discovery,
+  frivolous, league, student, school, university, doping`;
 
 export const LAUNDERING_SANCTIONS_RULES: KeywordRuleSet = {
   rules: [
@@ -36,7 +37,18 @@ export const LAUNDERING_SANCTIONS_RULES: KeywordRuleSet = {
       required: [SANCTIONS, 'evasion, evade*, evading, violat*, circumvent*, busting'],
       excluded: [DISCIPLINARY_CONTEXT],
     },
-    { required: ['secondary sanctions, sanctions bill|waiver|relief|legislation'] },
+    {
+      required: [
+        'secondary sanctions, sanctions bill|waiver|relief|legislation|case|compliance|enforcement',
+      ],
+    },
     { required: ['export control', 'violat*, evade*, evading', ENFORCEMENT] },
+    { required: [SANCTIONS, 'waive*, waiving', SANCTIONED_COUNTRY] },
+    {
+      required: [
+        'treasury targets|blacklists|designates, US blacklists',
+        `${SANCTIONED_COUNTRY}, cartel, network, hezbollah, hamas, houthi`,
+      ],
+    },
   ],
 };

@@ -7,7 +7,7 @@ const EUROPE = `UK, britain, british, brit, briton, england, scotland, scottish,
   ukrain*, estonia*, latvia*, lithuania*, monaco, vatican, turkey, turkiye, turkish, london,
   manchester, liverpool, glasgow, edinburgh, belfast, yorkshire, cotswold, dublin, paris, berlin,
   frankfurt, munich, rome, milan, madrid, barcelona, lisbon, amsterdam, brussels, zurich, vienna,
-  stockholm, warsaw, prague, budapest, kyiv, istanbul, ankara`;
+  stockholm, warsaw, prague, budapest, kyiv, istanbul, ankara, isle of man, guernsey, gibraltar`;
 
 const ASIA_PACIFIC = `china, chinese, hong kong, HK, macau, macao, taiwan*, japan*, south|s korea*,
   india, indian, pakistan*, bangladesh*, sri lanka*, nepal*, bhutan*, maldiv*, afghan*, myanmar,
@@ -20,7 +20,7 @@ const ASIA_PACIFIC = `china, chinese, hong kong, HK, macau, macao, taiwan*, japa
   tamil nadu, kashmir, islamabad, karachi, lahore, sindh, dhaka, colombo, kathmandu, bangkok,
   phuket, pattaya, hanoi, phnom penh, kuala lumpur, penang, johor, sabah, sarawak, jakarta, bali,
   manila, tbilisi, baku, sydney, melbourne, brisbane, perth, adelaide, canberra, queensland, NSW,
-  auckland, christchurch, timor, brunei, pilipinas`;
+  auckland, christchurch, timor, brunei, pilipinas, solomon islands, samoa`;
 
 const MIDDLE_EAST_AFRICA = `israel*, palestin*, gaza, west bank, leban*, iraq*, jordanian, saudi,
   UAE, emirati, dubai, abu dhabi, qatar*, kuwait*, bahrain*, oman, omani, egypt*, morocc*, algeria*,
@@ -55,11 +55,11 @@ const INSTITUTION = `minister, ministry, parliament*, PM, MP, MPs, MLA, MEP, MEP
 /** Companies with little business in the US. */
 const COMPANY = `sainsbury, tesco, morrisons, asda, lloyds, natwest, BT, vodafone, thames water,
   unicredit, commerzbank, lufthansa, tata, HDFC, ICICI, SBI, paytm, westpac, commonwealth bank,
-  qantas, telstra, petrobras, pemex`;
+  qantas, telstra, petrobras, pemex, ANZ, TCS, infosys, BHP, hanwha, gazprom, rosatom`;
 
-const CURRENCY = `¤, euros, crore, lakh, Rs, rupee, yuan, naira, cedi, ringgit, baht, peso, rupiah,
-  shilling, dirham, dinar, ruble, rouble,
-  million|billion|multimillion|multibillion pound|won|yen|rand`;
+const CURRENCY = `<foreign-amount>, euros, crore, lakh, Rs, rupee, yuan, naira, cedi, ringgit, baht,
+  peso, rupiah, shilling, dirham, dinar, ruble, rouble,
+  million|billion|multimillion|multibillion pound|won|yen|rand, manat, tenge, lira, zloty, forint`;
 
 export const FOREIGN_PARTY = [
   EUROPE,
@@ -77,5 +77,5 @@ export const SANCTIONED_COUNTRY = `russia*, moscow, kremlin, putin, iran, irania
   pyongyang, cuba, cuban, venezuela*, syria*, belarus*, sudan*, yemen*, nicaragua*`;
 
 /** A crypto case with victims worldwide, wherever the suspect or the exchange is. */
-export const GLOBAL_CRYPTO_CASE = `hack*, heist, exploit*, billion, biggest, global, north|n korea*,
-  lazarus`;
+export const GLOBAL_CRYPTO_CASE = `hacker, crypto|exchange hack, heist, exploit, biggest, global,
+  north|n korea*, lazarus`;

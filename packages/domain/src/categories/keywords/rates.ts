@@ -1,16 +1,17 @@
 import type { KeywordRuleSet } from '../keyword-rule';
-import { STOCK_ADVICE } from './shared-vocabulary';
+import { CRYPTOCURRENCY, STOCK_ADVICE } from './shared-vocabulary';
 
 const CONSUMER_RATE = `mortgage|refinance|refi|savings|CD|HELOC|loan|card|deposit|prime rate,
   mortgage|refinance|account|CD|HELOC|loan|card interest rate, high yield savings,
-  money market account|rate, APY, APR cap, home equity rate, I|savings bond rate,
-  # year mortgage|fixed`;
+  money market account|rate, APY, APR cap, card APR|APRs|interest, home equity rate,
+  I|savings bond rate, <number> year mortgage|fixed`;
 
 const FEDERAL_RESERVE = `Fed, federal reserve, FOMC, jerome powell, warsh`;
 
 const MONETARY_POLICY = `rate, hike, hiking, cut, cutting, pause, hold, inflation*, minutes,
   meeting, decision, tighten*, easing, hawk*, dove, dovish, monetary, policy, outlook,
-  balance sheet, increase`;
+  balance sheet, increase, next move, stands pat, no hurry|rush, dissent*, dot plot, beige book,
+  labor|job market`;
 
 const RATE_CHANGE = `interest rate, rate cut|hike|rise|decision, borrowing cost,
   cut|cutting|raise|raising|lower|lowering|hike|hold rates`;
@@ -34,10 +35,10 @@ export const RATES_RULES: KeywordRuleSet = {
     {
       required: [
         'social security, retiree, SSI',
-        'COLA, COLAs, cost of living, inflation, benefit increase|boost, security raise|increase',
+        'COLA, COLAs, cost of living, inflation, benefit|check increase|boost|rise, check|benefit will|to|could rise|increase, security raise|increase',
       ],
     },
-    { required: ['# COLA, COLA #, COLA estimate|forecast|announcement|increase'] },
+    { required: ['<number> COLA, COLA <number>, COLA estimate|forecast|announcement|increase'] },
     {
       required: [FEDERAL_RESERVE, MONETARY_POLICY],
       excluded: [MARKET_REPORT, 'fed up, grass|force|spoon|well|be|being|was|were fed'],
@@ -47,6 +48,7 @@ export const RATES_RULES: KeywordRuleSet = {
         'Fed|reserve cuts|raises|hikes|holds|lowers|keeps|leaves|halts|pauses|chair|chairman',
         'rate',
       ],
+      excluded: [CRYPTOCURRENCY],
     },
     {
       required: [
@@ -64,7 +66,7 @@ export const RATES_RULES: KeywordRuleSet = {
     },
     { required: [INFLATION_REPORT], excluded: [MARKET_REPORT] },
     {
-      required: ['inflation', '%, last month, year high|low, than expected'],
+      required: ['inflation', '<percent>, last month, year high|low, than expected'],
       excluded: [MARKET_REPORT],
     },
   ],

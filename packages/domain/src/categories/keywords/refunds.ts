@@ -1,25 +1,25 @@
 import type { KeywordRuleSet } from '../keyword-rule';
-import { MONEY } from './shared-vocabulary';
+import { MONEY, STOCK_REPORT } from './shared-vocabulary';
 
 const SETTLEMENT = `settle, settled, settlement, settling`;
 
 const PAYMENT = `${SETTLEMENT}, to|will|must pay, pays, secure, secured, recover, recovered,
-  restitution, payout, to return|repay, returns|sends|mails $|more|over|nearly, redress`;
+  restitution, payout, to return|repay, returns|sends|mails <amount>|more|over|nearly, redress`;
 
 const CLAIM_PROCESS = `eligib*, qualify, qualifies, payout, payment, check, deadline,
   you could|may|might|can|get|receive, could pay, file|submit a claim, file|submit claim,
   to|can claim, claim up|form|cash, get paid|money|cash|up, who get, owed, owe, compensation`;
 
-const RECIPIENT = `consumer, customer, user, owners, buyer, shopper, subscriber, member, worker,
+const RECIPIENT = `consumer, customer, user, owners, buyer, shopper, subscriber, members, workers,
   employees, driver, taxpayer, resident, homeowner, renter, tenant, borrower, patient, passenger,
   traveler, ratepayer, policyholder, cardholder, americans, families, household, seniors, importer`;
 
 const CONSUMER_PROTECTION = `class action, attorney|attorneys general, AG, AGs, FTC, CFPB,
-  multistate, # states, with states, labor department, department of labor, data breach, privacy,
-  deceptive, deceiv*, mislead*, misled, false advertising, overcharg*, junk|hidden|overdraft fee,
-  subscription, price fixing|gouging, wage, unpaid overtime, underpa*, robocall, recall*, defect*,
-  opioid, talc, roundup, addiction, social media harm|case|lawsuit|trial, child|user safety, teen,
-  teenage`;
+  multistate, <number> states, with states, labor department, department of labor, data breach,
+  privacy, deceptive, deceiv*, mislead*, misled, false advertising, overcharg*,
+  junk|hidden|overdraft fee, subscription, price fixing|gouging, wage, unpaid|denied overtime,
+  overtime pay, underpa*, robocall, recall*, defect*, opioid, talc, roundup, addiction,
+  social media harm|case|lawsuit|trial, child|user safety, teen, teenage`;
 
 const PRIVATE_DISPUTE = `divorce, defamation, libel, wrongful death|conviction, sexual, sex, abuse,
   harassment, patent, copyright, trademark, police, shooting, west bank, settler, israel*,
@@ -33,7 +33,7 @@ export const REFUNDS_RULES: KeywordRuleSet = {
   rules: [
     {
       required: [
-        'tariff|tax|IRS refund|rebate, refund|rebate|stimulus|relief|surplus|settlement check, stimulus payment, tariff dividend, back wages, unclaimed money|property|fund',
+        'tariff|tax|IRS|surplus|state|TABOR|my|your|automatic refund|rebate, refund|rebate|stimulus|relief|surplus|settlement check, stimulus payment, tariff dividend, back wages, unclaimed money|property|fund',
       ],
     },
     {
@@ -56,15 +56,18 @@ export const REFUNDS_RULES: KeywordRuleSet = {
     {
       required: [
         SETTLEMENT,
-        'class action, FTC, CFPB, data breach, consumer, deceptive, multistate, opioid, privacy, addiction, users',
+        'class action, FTC, CFPB, data breach, consumer, deceptive, multistate, opioid, privacy, addiction, users, <number> states, price hike',
       ],
       excluded: [PRIVATE_DISPUTE],
     },
     { required: ['class action', CLAIM_PROCESS, MONEY] },
     { required: ['settlement payment|payout|claim|deadline'], excluded: [PRIVATE_DISPUTE] },
+    {
+      required: [
+        'to repay|credit|compensate|pay customers|consumers|users|borrowers|workers|drivers',
+        '<millions>',
+      ],
+    },
   ],
-  excluded: [
-    'merger, acquisition, takeover, buyout',
-    'earnings, profit, guidance, quarterly, retail sales',
-  ],
+  excluded: ['merger, acquisition, takeover, buyout', STOCK_REPORT],
 };

@@ -1,25 +1,39 @@
 import type { KeywordRuleSet } from '../keyword-rule';
-import { CONSUMER_WARNING, ENFORCEMENT, FRAUD, MONEY, SCAM } from './shared-vocabulary';
+import {
+  CONSUMER_WARNING,
+  ENFORCEMENT,
+  FRAUD,
+  MONEY,
+  SCAM,
+  STOCK_REPORT,
+  THEFT,
+} from './shared-vocabulary';
 
 const CONSUMER_FRAUD = `smishing, vishing, pig butchering, SIM swap*, check washing,
   elder|senior|romance|grandparent|sweepstakes|lottery|telemarketing|impostor|imposter fraud*|scheme,
   impersonation|deed|title|charity|online|cyber|phone|AI|deepfake|rental|ticket|contractor fraud,
   gift card fraud|draining|scheme, tech support fraud|scheme, home repair|improvement fraud,
   card|ATM|pump skim*, skimming device|scheme|ring|operation, financial exploitation,
-  elder financial, business email compromise`;
+  elder financial, business email compromise, debt relief scheme|operation,
+  fraud prevention|awareness month|week|tip|seminar|workshop`;
 
-const CONSUMER = `consumer, resident, senior, elderly, elder, older, retiree, widow, grandparent,
-  victim, customer, shopper, homeowner, renter, traveler, driver, job seeker, you, your, yourself`;
+const OLDER_ADULT = `elderly, elder, seniors, senior citizen, older adult|american, retiree, widow`;
+
+const CONSUMER = `consumer, ${OLDER_ADULT}, resident, grandparent, victim, customer, shopper,
+  homeowner, renter, traveler, driver, job seeker, you, your, yourself`;
+
+const IMPERSONATION = `impersonat*, impostor, imposter, pose|posed|posing as,
+  pretend*|claiming to be`;
 
 const SCAM_METHOD = `text, email, phone, caller, robocall, QR code, gift card, gold bar, romance,
-  dating, jury duty, toll, impersonat*, posing, pose|posed as, impostor, imposter, deepfake,
-  phishing, online, scam center|centre|compound|call|ad|network|ring|operation`;
+  dating, jury duty, toll, ${IMPERSONATION}, deepfake, phishing, online,
+  scam center|centre|compound|call|ad|network|ring|operation`;
 
 /** In these contexts "scam" is usually an insult, or has no consumer as its victim. */
 const RHETORICAL_CONTEXT = `trump, biden, obama, vance, musk, newsom, mamdani, warren, sanders, GOP,
   MAGA, democrat, democratic, dem, republican, liberal, leftist, woke, election, voting, ballot,
   climate, green new, hoax, a|total|giant|complete scam, slam, blast, review, podcast, visa, asylum,
-  immigration, marriage`;
+  immigration, marriage, green card, historical`;
 
 const SECURITY_RESEARCH = `malware, ransomware, backdoor, trojan, RAT, APT, botnet, payload, loader,
   stealer, infostealer, CVE, vulnerabilit*, zero day, espionage, threat actor, npm, oauth, kit,
@@ -38,12 +52,9 @@ export const SCAM_ALERTS_RULES: KeywordRuleSet = {
     { required: [SCAM, `${CONSUMER}, lose, lost`], excluded: ['trump, democrat, republican, GOP'] },
     { required: [FRAUD, CONSUMER_WARNING], excluded: [RHETORICAL_CONTEXT] },
     {
-      required: [
-        FRAUD,
-        'elderly, elder, seniors, senior citizen, older adult|american, retiree, widow',
-      ],
+      required: [FRAUD, OLDER_ADULT],
     },
-    { required: [FRAUD, 'impersonat*, posing, pose|posed as', `${CONSUMER}, ${MONEY}`] },
+    { required: [FRAUD, IMPERSONATION, `${CONSUMER}, ${MONEY}`] },
     { required: ['fraudster', CONSUMER], excluded: [RHETORICAL_CONTEXT] },
     {
       required: ['phishing', `${CONSUMER}, ${CONSUMER_WARNING}, user, warn, warning, fake`],
@@ -58,7 +69,7 @@ export const SCAM_ALERTS_RULES: KeywordRuleSet = {
     },
     {
       required: [
-        'fake, bogus, phony, impostor, imposter, impersonat*',
+        `${IMPERSONATION}, fake, bogus, phony`,
         'FBI|FTC|IRS|police|sheriff|BBB|general warn|warning',
       ],
     },
@@ -69,6 +80,21 @@ export const SCAM_ALERTS_RULES: KeywordRuleSet = {
         ENFORCEMENT,
       ],
     },
+    {
+      required: [
+        IMPERSONATION,
+        'caller, demand* money|payment, gift card, lose|lost <amount>, out of <amount>',
+      ],
+    },
+    {
+      required: [
+        'elderly|older victim|couple|woman|man|people|resident|customer',
+        `${THEFT}, scheme`,
+        MONEY,
+      ],
+    },
+    { required: ['fraud', 'lose, lost, losses', `${CONSUMER}, americans, FTC`] },
+    { required: ['skimmer', 'ATM, ATMs, gas, pump, store, police, card'] },
   ],
-  excluded: [ENTERTAINMENT],
+  excluded: [ENTERTAINMENT, STOCK_REPORT],
 };

@@ -1,10 +1,14 @@
-export const DOLLAR_AMOUNT = '$';
+export const DOLLAR_AMOUNT = '<amount>';
 
-export const MONEY = `$, million, billion, trillion, multimillion, multibillion,
+export const MONEY = `<amount>, million, billion, trillion, multimillion, multibillion,
   thousands of dollars`;
 
 export const FRAUD = `fraud*, defraud*, antifraud, bilk*, swindl*, scam, scammed, scammer, scamming,
   con man|men|artist, conman, conned, fleec*, rip|ripped|ripping off, duped, duping`;
+
+/** "False claims" alone is more often a fact check. */
+export const FALSE_CLAIMS = `false claims act|allegation|settlement|case|suit|lawsuit|to|for,
+  submit*|filing|filed|settle*|resolv*|over|alleged false claim`;
 
 export const THEFT = `theft, steal, stealing, stole, stolen, thief, thieves, larceny, loot, looted,
   looting, siphon*, misappropriat*, pocketed, pocketing, pilfer*`;
@@ -13,20 +17,21 @@ export const THEFT = `theft, steal, stealing, stole, stolen, thief, thieves, lar
 export const PROSECUTION = `charged, indict*, arrest*, guilty, plea, plead*, pled, convict*,
   sentenc*, prison, imprison*, jail, jailed, probation, prosecut*, acquit*, arraign*, felony,
   felonies, extradit*, fugitive, restitution, pardon*, grand jury, behind bars,
-  gets|get # years|months`;
+  gets|get <number> years|months`;
 
 export const ENFORCEMENT = `${PROSECUTION}, charge, admit*, accus*, alleg*, suspect*, probe,
   probing, investigat*, trial, jury, verdict, case, raid, raided, bust, busted, crackdown,
   crack|cracking down, takedown, seize*, seizure, forfeit*, fined, fines, penalty, penalties,
-  settle*, to pay|resolve, lawsuit, sue, sued, subpoena*, enforcement, whistleblower, FBI, DOJ,
-  feds, police, deputies`;
+  settle*, to pay|resolve, lawsuit, sue, sued, subpoena*, enforcement, whistleblower, FBI, DOJ, AG,
+  attorney general, feds, police, deputies`;
 
 /** Advice to potential victims, which belongs in Scam alerts whatever the scam's subject. */
 export const CONSUMER_WARNING = `scam alert|warning, fraud alert, consumer alert, beware, watch out,
   red flag, warning sign, stay safe, protect yourself|your|themselves, to spot|recognize,
-  how|way|tip to avoid|protect|prevent|check, fall|falling for,
+  how|way|tip to avoid|protect|prevent|check|tell, fall|falling for,
   scam|fraud|fraudulent|fake call|text|email|letter, phone|text|email scam,
-  warn|warning|warned of|about, warning issued, BBB, better business bureau,
+  FTC|FBI|IRS|AG|AARP|police|sheriff|deputies|general|official|authorities|office warn|warning,
+  warning issued, BBB, better business bureau,
   warn|warning|warned|urge|alert consumer|resident|senior|taxpayer|customer|user|public|american`;
 
 export const SCAM = `scam, scammed, scammer, scamming, scamster, antiscam`;
@@ -35,7 +40,8 @@ export const CRYPTOCURRENCY = `crypto, cryptocurrenc*, cryptoqueen, bitcoin, BTC
   ETH, stablecoin, tether, USDT, USDC, XRP, solana, dogecoin, memecoin, meme coin, NFT, NFTs, defi,
   blockchain, web3, digital|virtual asset|currency, binance, coinbase, bybit, kucoin, OKX, FTX,
   bankman fried, tornado cash, terraform labs, bitget, bitfinex, metamask, trezor,
-  hardware|cold|hot|ledger wallet, seed phrase, smart contract, flash loan, onchain`;
+  hardware|cold|hot|ledger wallet, seed phrase, smart contract, flash loan, onchain,
+  token fraud|sale|scam, coin offering, crypto|coin mixer`;
 
 export const SPORTS = `NFL, NBA, MLB, NHL, WNBA, MLS, NCAA, UFC, WWE, FIFA, UEFA, premier league,
   coach, quarterback, QB, pitcher, reliever, outfielder, infielder, shortstop, catcher, RHP, LHP,
@@ -46,4 +52,8 @@ export const SPORTS = `NFL, NBA, MLB, NHL, WNBA, MLS, NCAA, UFC, WWE, FIFA, UEFA
 export const STOCK_ADVICE = `stock|stocks|share|ETF|ETFs|crypto|coin to buy|watch|own|sell,
   time|reason to buy|sell, should you|investors|i buy|sell|invest, a|better|strong buy, buy the dip,
   buy now|rating|or, price target|prediction, stock forecast, undervalued, overvalued, fair value,
-  dividend|growth stock, zacks, worth buying, bull|bear case, jim cramer`;
+  dividend|growth stock, zacks, worth buying, bull|bear case, jim cramer, stock rating, downgrade,
+  reiterate, bulls, buy hold, keep buying, stock market today`;
+
+export const STOCK_REPORT = `stock|shares rise|jump|surge|soar|gain|climb|edge|fall|drop|dip|slip|slide|sink|tumble,
+  stock trader, earnings, EPS, profit, quarterly results`;

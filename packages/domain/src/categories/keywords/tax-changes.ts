@@ -8,14 +8,15 @@ const TAX_POLICY = `tax cut|hike|increase|break|credit|deduction|bracket|law|cod
   gas|gasoline|diesel|fuel|flat|corporate|remittance|payroll tax, capital gains tax,
   pied a terre tax, no tax on, standard|SALT|senior|overtime|charitable deduction, SALT cap,
   required minimum distribution,
-  cut|cutting|raise|raising|lower|lowering|hike|slash|eliminate|abolish taxes, direct file`;
+  cut|cutting|raise|raising|lower|lowering|hike|slash|eliminate|abolish taxes, direct file,
+  file|filing your taxes, 1099 K|DA|NEC`;
 
 const LAWMAKING = `bill, law, legislat*, lawmaker, congress, senate, house, governor, gov, council,
   voter, vote, ballot, amendment, propos*, plan, pass, passed, sign, signed, approv*, veto*,
   repeal*, enact*, suspend*, defer*, eliminat*, abolish*, exempt*, overhaul, reform, new, change,
   cut, raise, hike, increase, relief, rule, take|takes effect, executive order, treasury, trump,
-  supreme court, delay*, judge, homeowner, retiree, senior, borrower, file, filing, deadline,
-  higher, lower, save, owe, end`;
+  supreme court, delay*, judge, homeowner, retiree, senior, borrower, <percent>, flat, revolt, file,
+  filing, deadline, higher, lower, save, owe, end`;
 
 const IRS_RULE = `rule, regulation, guidance, limit, bracket, deadline, deduction, credit, relief,
   threshold, form, filing, filer, taxpayer, penalty, penalties, mileage, withholding, adjustment,
@@ -25,7 +26,7 @@ const IRS_RULE = `rule, regulation, guidance, limit, bracket, deadline, deductio
 const UNRELATED_CONTEXT = `tariff, luxury tax, leak*, layoff, furlough*, workforce, staffing,
   nominee, nomination, IRS chief|commissioner|CEO|agent|officer|lawsuit|settlement|whistleblower,
   ICE, powerball, mega millions, jackpot, pre|after|before tax, accused, arrest*, charged,
-  approval rating, hidden tax`;
+  approval rating, hidden tax, trump tax on`;
 
 export const TAX_CHANGES_RULES: KeywordRuleSet = {
   rules: [
@@ -44,8 +45,8 @@ export const TAX_CHANGES_RULES: KeywordRuleSet = {
       ],
       excluded: ['tax dollar|return|record'],
     },
-    { required: ['tax bill', LAWMAKING] },
-    { required: ['401, IRA, roth, HSA, FSA', 'contribution limit|cap|rule, catch up'] },
+    { required: ['tax bill', LAWMAKING], excluded: ['<amount> tax bill'] },
+    { required: ['401, IRA, roth, HSA, FSA', 'limit, contribution cap|rule, catch up'] },
   ],
   excluded: [UNRELATED_CONTEXT],
 };

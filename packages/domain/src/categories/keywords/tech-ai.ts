@@ -1,6 +1,6 @@
-import type { KeywordRuleSet } from '../keyword-rule';
+import type { KeywordRule, KeywordRuleSet } from '../keyword-rule';
 import { MNA_RULES } from './mna';
-import { MONEY, STOCK_ADVICE } from './shared-vocabulary';
+import { MONEY, SPORTS, STOCK_ADVICE } from './shared-vocabulary';
 
 const TECHNOLOGY = `AI, artificial intelligence, agentic, LLM, startup, start up, unicorn, tech,
   software, saas, cloud, cyber, cybersecurity, fintech, insurtech, edtech, healthtech, chip,
@@ -14,23 +14,31 @@ const PRODUCT = `platform, security, data, digital, automat*, agent, technology,
   payment, developer, valuation, to build|scale|expand|bring, backed, led by, spinout, founder,
   venture, expansion, management`;
 
-const FUNDRAISING = `raise|raised|raising|secure|land|nab|bag|close|snag $,
-  raise|raised|raising over|nearly|about|another|almost|around $,
-  raise|raised|raising up|more to|than $, raise|raised|raising funding|fund|capital|at,
-  $ funding|round|raise|fundraise|seed, $ in funding`;
+const FUNDRAISING = `raise|raised|raising|secure|land|nab|bag|close|snag <millions>,
+  raise|raised|raising over|nearly|about|another|almost|around <millions>,
+  raise|raised|raising up|more to|than <millions>, raise|raised|raising funds|capital|at,
+  to raise funding, talks for funding, <millions> funding|round|raise|fundraise|seed,
+  <millions> in funding`;
 
 const FUNDING_ROUND = `funding|seed|financing|investment round, seed|venture funding, pre seed,
-  $ series A|B|C|D|E|F|G, series A|B|C|D|E|F|G round|funding|financing, from|of stealth with`;
+  <millions> series A|B|C|D|E|F|G, series A|B|C|D|E|F|G round|funding|financing,
+  from|of stealth with`;
 
 /** Money that is raised or secured without selling equity. */
 const OTHER_INCOME = `contract, grant, award, price target, charity, donat*, donor, gofundme,
-  fundraiser, campaign, PAC, PACs, gala, nonprofit, midterm, election, kickstarter, bond, debt,
-  loan`;
+  fundraiser, campaign, PAC, PACs, gala, nonprofit, school, student, university, midterm, election,
+  kickstarter, bond, debt, loan`;
 
 export const TECH_AI_RULES: KeywordRuleSet = {
   rules: [
     { required: [TECHNOLOGY, FUNDRAISING], excluded: [OTHER_INCOME] },
     { required: [FUNDING_ROUND] },
+    {
+      required: [
+        'invest|invests <millions> in, invest up to <millions> in, <millions> investment|stake in',
+        'startup, start up, openai, anthropic, xai',
+      ],
+    },
     { required: [FUNDRAISING, PRODUCT], excluded: [OTHER_INCOME] },
     {
       required: [
@@ -41,15 +49,15 @@ export const TECH_AI_RULES: KeywordRuleSet = {
     {
       required: [
         TECHNOLOGY,
-        '$ valuation, raising funds, valued at, valuation of|to $, dollar valuation, unicorn status',
+        '<millions> valuation,  valued at, valuation of|to <millions>, valuation target, dollar valuation, unicorn status',
         MONEY,
       ],
       excluded: ['stock, shares, market, nvidia'],
     },
-    ...MNA_RULES.rules.map(({ required, excluded = [] }) => ({
+    ...MNA_RULES.rules.map(({ required, excluded = [] }): KeywordRule => ({
       required: [TECHNOLOGY, ...required],
       excluded: [...excluded, ...(MNA_RULES.excluded ?? [])],
     })),
   ],
-  excluded: [STOCK_ADVICE],
+  excluded: [STOCK_ADVICE, SPORTS],
 };

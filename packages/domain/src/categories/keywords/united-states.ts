@@ -12,17 +12,17 @@ const CITY = `NYC, manhattan, brooklyn, bronx, queens, long island, hamptons, tr
   LA, beverly hills, bel air, malibu, montecito, san francisco|diego|jose|antonio,
   santa barbara|monica|fe, bay area, sacramento, oakland, fresno, chicago, houston, dallas, austin,
   el paso, phoenix, tucson, philadelphia, pittsburgh, boston, seattle, portland, denver, aspen,
-  las vegas, miami, palm beach, orlando, tampa, jacksonville, atlanta, nashville, memphis,
-  new orleans, detroit, minneapolis, milwaukee, st louis, cleveland, cincinnati, indianapolis,
-  baltimore, salt lake, albuquerque, honolulu`;
+  miami, palm beach, orlando, tampa, jacksonville, atlanta, nashville, memphis, new orleans,
+  detroit, minneapolis, milwaukee, st louis, cleveland, cincinnati, indianapolis, baltimore,
+  salt lake, albuquerque, honolulu, vegas`;
 
 const GOVERNMENT = `FBI, DOJ, IRS, FTC, CFPB, CFTC, FCC, FDIC, FINRA, OFAC, fincen, DEA, DHS, HHS,
   USDA, SBA, FEMA, USPS, NYPD, Fed, feds, federal reserve, FOMC, justice department,
   state department, treasury department|sanctions, homeland security, secret service, pentagon,
   white house, capitol hill, GOP, republican, democrat, congressman, congresswoman, medicare,
   medicaid, social security, SNAP, FCPA, AARP, BBB, OCC, BLS,
-  federal trade|communications commission, treasury warns|targets|fines|secretary|designates,
-  sanctions bill, bill to sanction`;
+  federal trade|communications commission,
+  treasury warns|targets|fines|secretary|designates|blacklists, sanctions bill, bill to sanction`;
 
 const LEGAL_OR_FINANCIAL_TERM = `federal prison|jury|indictment|charges|judge, grand jury, sheriff,
   district attorney, wire fraud, false claims act,
