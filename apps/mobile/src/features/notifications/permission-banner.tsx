@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { useServices } from '../../services/app-services';
+import { Banner } from '../../ui/banner';
+import {
+  openNotificationSettings,
+  requestNotificationPermission,
+  usePermissionStore,
+} from './permission-store';
+
+interface PermissionBannerProps {
+  /** Whether the user has turned on a notification that needs the permission. */
+  isPermissionNeeded?: boolean;
+}
+
+export function PermissionBanner({
+  isPermissionNeeded = true,
+}: PermissionBannerProps): ReactElement | null {
+  const services = useServices();
+  const permission = usePermissionStore((state) => state.permission);
+
+  if (permission === 'denied') {
+    return (
+      <Banner
+        variant="caution"
+        icon="notifications-off-outline"
+        message="Notifications for Dollar Docket are turned off in system settings."
+        action={{
+          label: 'Open system settings',
+          onPress: () => void openNotificationSettings(services),
+        }}
+      />
+    );
+  }
+  // Restoring a backup keeps the user's choices but not the permission.
+  if (permission === 'undetermined' && isPermissionNeeded) {
+    return (
+      <Banner
+        variant="caution"
+        icon="notifications-outline"
+        message="Dollar Docket needs your permission to send notifications."
+        action={{
+          label: 'Allow notifications',
+          onPress: () => void requestNotificationPermission(services),
+        }}
+      />
+    );
+  }
+  return null;
+}
