@@ -44,3 +44,12 @@ export function listStoryHeadlines(story: Pick<Story, 'headline' | 'sources'>): 
   }
   return [...headlines];
 }
+
+/** Returns the stories whose id is not among `excludedStories`. */
+export function excludeStories(
+  stories: readonly Story[],
+  excludedStories: readonly Story[],
+): Story[] {
+  const excludedIds = new Set(excludedStories.map((story) => story.id));
+  return stories.filter((story) => !excludedIds.has(story.id));
+}
