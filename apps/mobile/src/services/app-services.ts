@@ -1,0 +1,22 @@
+import { createContext, useContext } from 'react';
+
+import type { ArticleBrowser } from './article-browser';
+import type { FeedClient } from './feed-client';
+import type { NetworkMonitor } from './network-monitor';
+import type { SystemUi } from './system-ui';
+
+/** The app's connections to the server and the device. Each entry point constructs its own. */
+export interface AppServices {
+  articleBrowser: ArticleBrowser;
+  feedClient: FeedClient;
+  networkMonitor: NetworkMonitor;
+  systemUi: SystemUi;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}

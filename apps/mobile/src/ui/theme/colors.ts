@@ -1,0 +1,62 @@
+const SHARED_COLORS = {
+  textOnBrand: '#14161C',
+  textOnBrandSecondary: '#554100',
+  brandSeparator: '#14161C24',
+  tabBar: '#1C1E25',
+  tabBarBorder: '#FFFFFF1F',
+  tabSelectedBackground: '#393D48',
+  tabSelected: '#FFFFFF',
+  tabInactive: '#A9ADB8',
+  neutralActionBackground: '#565B66',
+  destructiveActionBackground: '#B3372A',
+  textOnAction: '#FFFFFF',
+};
+
+export const LIGHT_COLORS = {
+  ...SHARED_COLORS,
+  screenBackground: '#F4F3EF',
+  cardBackground: '#FFFFFF',
+  controlBackground: '#EAE8E2',
+  selectedControlBackground: '#FFFFFF',
+  pressedOverlay: '#14161C0D',
+  scrim: '#00000066',
+  separator: '#E0DED7',
+  textPrimary: '#14161C',
+  textSecondary: '#565B66',
+  brandBackground: '#FFCE32',
+  brandControlBackground: '#EBB514',
+  amountText: '#6E4A00',
+  amountBackground: '#FFF0BD',
+  moneyCrime: '#A83A2A',
+  yourWallet: '#17704C',
+  bigMoney: '#3558B5',
+  error: '#A83A2A',
+  starSelected: '#A87400',
+  chartBar: '#8A8F9B',
+};
+
+export type Colors = typeof LIGHT_COLORS;
+export type ColorToken = keyof Colors;
+
+export const DARK_COLORS: Colors = {
+  ...SHARED_COLORS,
+  screenBackground: '#0C0D11',
+  cardBackground: '#191B21',
+  controlBackground: '#24272F',
+  selectedControlBackground: '#3B3F4A',
+  pressedOverlay: '#FFFFFF12',
+  scrim: '#00000099',
+  separator: '#2B2E37',
+  textPrimary: '#F3F2EE',
+  textSecondary: '#A6AAB5',
+  brandBackground: '#F2C230',
+  brandControlBackground: '#DBA913',
+  amountText: '#FFD968',
+  amountBackground: '#382E0E',
+  moneyCrime: '#F2917D',
+  yourWallet: '#62CF9D',
+  bigMoney: '#93AFF7',
+  error: '#F2917D',
+  starSelected: '#F2C230',
+  chartBar: '#8A8F9B',
+};
