@@ -1,0 +1,2 @@
+export { SearchScreen as default } from '../src/features/search/search-screen';
+export { ErrorBoundary } from '../src/navigation/error-boundary';

@@ -1,0 +1,2 @@
+export { SettingsScreen as default } from '../src/features/settings/settings-screen';
+export { ErrorBoundary } from '../src/navigation/error-boundary';

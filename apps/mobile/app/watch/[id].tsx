@@ -1,0 +1,2 @@
+export { WatchDetailScreen as default } from '../../src/features/watches/watch-detail-screen';
+export { ErrorBoundary } from '../../src/navigation/error-boundary';

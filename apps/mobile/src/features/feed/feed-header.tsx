@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../ui/theme/tokens';
+import { BriefCard } from './brief-card';
+import { FeedControls } from './feed-controls';
+import { FeedStatusBanner } from './feed-status-banner';
+import type { CachedFeed } from './feed-store';
+
+interface FeedHeaderProps {
+  feed: CachedFeed | null;
+  filteredStoryCount: number;
+  isBriefVisible: boolean;
+  onBriefHeightChange: (height: number) => void;
+}
+
+export function FeedHeader({
+  feed,
+  filteredStoryCount,
+  isBriefVisible,
+  onBriefHeightChange,
+}: FeedHeaderProps): ReactElement {
+  const [bannerHeight, setBannerHeight] = useState(0);
+  return (
+    <View>
+      <View onLayout={(event) => onBriefHeightChange(event.nativeEvent.layout.height)}>
+        <BriefCard feed={feed} />
+      </View>
+      {/* Once scrolled away, this keeps its height, so a change in connectivity moves no row. */}
+      <View
+        onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
+        style={!isBriefVisible && { height: bannerHeight, overflow: 'hidden' }}
+      >
+        <FeedStatusBanner style={styles.banner} />
+      </View>
+      {feed?.stories.length ? (
+        <FeedControls stories={feed.stories} filteredStoryCount={filteredStoryCount} />
+      ) : (
+        <View style={styles.spacer} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { paddingTop: SPACING.md, paddingHorizontal: SPACING.lg },
+  spacer: { height: SPACING.xl },
+});

@@ -1,0 +1,40 @@
+import { Stack, usePathname, useSegments } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAutomaticSync } from '../features/feed/use-automatic-sync';
+import { StoryActionsSheet } from '../features/story/story-actions-sheet';
+import { closeStoryActions, useStoryActionsStore } from '../features/story/story-actions-store';
+import { useClockUpdates } from '../hooks/use-clock';
+import { SPACING } from '../ui/theme/tokens';
+import { ToastHost } from '../ui/toast-host';
+import { useTabBarOffsets } from './tab-bar-metrics';
+
+/** The navigator, the overlays above it, and the effects that run for the app's lifetime. */
+export function RootStack(): ReactElement {
+  const actionsTarget = useStoryActionsStore((state) => state.target);
+  const { topOffset, bottomOffset } = useTabBarOffsets();
+  const isTabBarVisible = useSegments()[0] === '(tabs)';
+  const pathname = usePathname();
+  useClockUpdates();
+  useAutomaticSync();
+  // A widget or notification link can change the screen under the open sheet.
+  useEffect(() => closeStoryActions(), [pathname]);
+
+  return (
+    <>
+      <View
+        aria-hidden={actionsTarget !== null}
+        collapsable={false}
+        style={StyleSheet.absoluteFill}
+      >
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="(tabs)" />
+          <Stack.Screen name="watch-form" options={{ presentation: 'modal' }} />
+        </Stack>
+      </View>
+      <ToastHost bottomOffset={(isTabBarVisible ? topOffset : bottomOffset) + SPACING.md} />
+      {actionsTarget && <StoryActionsSheet {...actionsTarget} />}
+    </>
+  );
+}

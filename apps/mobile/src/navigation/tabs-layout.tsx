@@ -1,0 +1,27 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+
+import { useMissingFeedSync } from '../features/feed/use-missing-feed-sync';
+import { BottomOverlayHeightContext } from '../ui/use-scroll-props';
+import { TabBar } from './tab-bar';
+import { useTabBarOffsets } from './tab-bar-metrics';
+import { TABS } from './tabs';
+
+export function TabsLayout(): ReactElement {
+  const { topOffset } = useTabBarOffsets();
+  useMissingFeedSync();
+  return (
+    <BottomOverlayHeightContext value={topOffset}>
+      {/* On iOS, a tab that is detached or animated while switching can render black. */}
+      <Tabs
+        detachInactiveScreens={false}
+        screenOptions={{ headerShown: false, animation: 'none', freezeOnBlur: false }}
+        tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
+      >
+        {TABS.map((tab) => (
+          <Tabs.Screen key={tab.routeName} name={tab.routeName} options={{ title: tab.title }} />
+        ))}
+      </Tabs>
+    </BottomOverlayHeightContext>
+  );
+}

@@ -1,0 +1,24 @@
+import { feedCache } from '../features/feed/feed-store';
+import { missedDates } from '../features/feed/missed-dates';
+import { dailySummaries } from '../features/insights/summary-store';
+import { savedStories } from '../features/saved/saved-store';
+import { themeSetting } from '../features/settings/theme-store';
+import { reactions } from '../features/story/reaction-store';
+import { watches, watchMatches } from '../features/watches/watch-store';
+
+const PERSISTED_STORES = [
+  themeSetting,
+  feedCache,
+  savedStories,
+  watches,
+  watchMatches,
+  reactions,
+  dailySummaries,
+  missedDates,
+];
+
+/** Reads every stored record that has not been read yet. Resolves to false if any read fails. */
+export async function hydrateStores(): Promise<boolean> {
+  const results = await Promise.all(PERSISTED_STORES.map((store) => store.hydrate()));
+  return results.every(Boolean);
+}
