@@ -16,7 +16,7 @@ export default defineConfig({
         test: {
           name: 'browser',
           include: ['test/browser/**/*.test.ts'],
-          globalSetup: 'test/browser/export-preview.ts',
+          globalSetup: 'test/browser/support/global-setup.ts',
           testTimeout: 90_000,
           hookTimeout: 120_000,
         },
