@@ -131,6 +131,6 @@ describe('without the app running', () => {
 
     await runHeadlessTask('WIDGET_UPDATE');
 
-    expect(listDrawnValues('text')).toContain('Updated Mar 4, 9:12 AM');
+    expect(listDrawnValues('text')).toContain('Updated Mar 4');
   });
 });

@@ -116,7 +116,7 @@ test('shows the update date after two days without a sync', async () => {
 
   jest.setSystemTime(addDays(UPDATE_TIME, 2));
 
-  expect(listTexts(renderViews())).toContain('Updated Mar 4, 9:12 AM');
+  expect(listTexts(renderViews())).toContain('Updated Mar 4');
 });
 
 test('shows an empty state that opens the app before the first sync', () => {

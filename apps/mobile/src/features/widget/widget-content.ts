@@ -1,7 +1,8 @@
 import { CATEGORIES } from '@dollar-docket/domain/categories/category';
 import type { Story } from '@dollar-docket/domain/stories/story';
+import { isSameDay } from 'date-fns/isSameDay';
 
-import { formatTimestamp } from '../../format/format-time';
+import { formatDate, formatTimestamp } from '../../format/format-time';
 import type { WidgetSnapshot } from '../../services/widget-publisher';
 import { splitHeadline, type HeadlineSegments } from '../story/split-headline';
 
@@ -22,6 +23,11 @@ export interface WidgetContent {
   rows: WidgetRow[];
 }
 
+function formatUpdateLabel(updatedAt: string, now: Date): string {
+  const formatTime = isSameDay(updatedAt, now) ? formatTimestamp : formatDate;
+  return `Updated ${formatTime(updatedAt, now)}`;
+}
+
 function buildWidgetRow(story: Story): WidgetRow {
   const categoryLabel = CATEGORIES[story.category].label;
   return {
@@ -37,7 +43,7 @@ export function buildWidgetContent(
   now: Date,
 ): WidgetContent {
   return {
-    updateLabel: updatedAt === null ? '' : `Updated ${formatTimestamp(updatedAt, now)}`,
+    updateLabel: updatedAt === null ? '' : formatUpdateLabel(updatedAt, now),
     rows: stories.map(buildWidgetRow),
   };
 }
