@@ -2,6 +2,7 @@ import { parseFeed } from '@dollar-docket/domain/stories/feed';
 import type { Story } from '@dollar-docket/domain/stories/story';
 
 import { createFeed } from '../../support/story-factory';
+import { createFakeNotificationServices } from './fake-notification-services';
 
 function createFakeFeedClient(stories: Story[]) {
   const fetchFeed = jest.fn();
@@ -38,6 +39,7 @@ export interface FakeServiceOptions {
 
 export function createFakeServices({ stories = [], isOnline = true }: FakeServiceOptions = {}) {
   return {
+    ...createFakeNotificationServices(),
     articleBrowser: {
       probeUrl: jest.fn().mockResolvedValue(true),
       openUrl: jest.fn().mockResolvedValue(undefined),
@@ -49,6 +51,7 @@ export function createFakeServices({ stories = [], isOnline = true }: FakeServic
       shareLink: jest.fn().mockResolvedValue(undefined),
       setColorScheme: jest.fn(),
     },
+    widgetPublisher: { publishSnapshot: jest.fn().mockResolvedValue(undefined) },
   };
 }
 

@@ -3,6 +3,7 @@ import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAutomaticSync } from '../features/feed/use-automatic-sync';
+import { useNotifications } from '../features/notifications/use-notifications';
 import { StoryActionsSheet } from '../features/story/story-actions-sheet';
 import { closeStoryActions, useStoryActionsStore } from '../features/story/story-actions-store';
 import { useClockUpdates } from '../hooks/use-clock';
@@ -18,6 +19,7 @@ export function RootStack(): ReactElement {
   const pathname = usePathname();
   useClockUpdates();
   useAutomaticSync();
+  useNotifications();
   // A widget or notification link can change the screen under the open sheet.
   useEffect(() => closeStoryActions(), [pathname]);
 

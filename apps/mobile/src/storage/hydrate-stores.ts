@@ -1,6 +1,8 @@
 import { feedCache } from '../features/feed/feed-store';
 import { missedDates } from '../features/feed/missed-dates';
 import { dailySummaries } from '../features/insights/summary-store';
+import { digestSettings } from '../features/notifications/digest-settings';
+import { notifiedStories } from '../features/notifications/notified-stories';
 import { savedStories } from '../features/saved/saved-store';
 import { themeSetting } from '../features/settings/theme-store';
 import { reactions } from '../features/story/reaction-store';
@@ -15,6 +17,8 @@ const PERSISTED_STORES = [
   reactions,
   dailySummaries,
   missedDates,
+  digestSettings,
+  notifiedStories,
 ];
 
 /** Reads every stored record that has not been read yet. Resolves to false if any read fails. */

@@ -5,6 +5,7 @@ import { hydrateStores } from '../../storage/hydrate-stores';
 import { createTaskQueue } from '../../storage/task-queue';
 import { dailySummaries, summarizeEvictedStories } from '../insights/summary-store';
 import { recordWatchMatches } from '../watches/watch-store';
+import { updateWidget } from '../widget/update-widget';
 import { feedCache, getFeed, useSyncStore, type CachedFeed } from './feed-store';
 import { downloadMissedDates, missedDates, recordMissedDates } from './missed-dates';
 
@@ -54,6 +55,7 @@ async function storeFeed(feed: CachedFeed): Promise<void> {
 async function updateFeed(services: AppServices): Promise<SyncResult> {
   const feed = await downloadFeed(services);
   if (!feed) return 'download_failed';
+  await updateWidget(services.widgetPublisher);
   try {
     await storeFeed(feed);
     await downloadMissedDates(services.feedClient, feed);
@@ -80,7 +82,7 @@ export function syncFeed(
 }
 
 /** Removes the feed and the daily summaries after any running sync, and resets the sync limit. */
-export function clearCache(): Promise<void> {
+export function clearCache({ widgetPublisher }: AppServices): Promise<void> {
   return enqueueTask(async () => {
     await Promise.all([feedCache.clear(), dailySummaries.clear(), missedDates.clear()]);
     useSyncStore.setState({
@@ -88,5 +90,6 @@ export function clearCache(): Promise<void> {
       downloadStatus: 'not_started',
       lastAttemptAt: undefined,
     });
+    await updateWidget(widgetPublisher);
   });
 }

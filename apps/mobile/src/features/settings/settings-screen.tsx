@@ -6,6 +6,7 @@ import { StackHeader } from '../../navigation/stack-header';
 import { AppText } from '../../ui/app-text';
 import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-content';
+import { NotificationSettings } from '../notifications/notification-settings';
 import { AboutSection } from './about-section';
 import { StorageSection } from './storage-section';
 import { ThemeSection } from './theme-section';
@@ -15,6 +16,7 @@ export function SettingsScreen(): ReactElement {
     <Screen>
       <StackHeader title="Settings" />
       <ScrollContent>
+        <NotificationSettings />
         <ThemeSection />
         <StorageSection />
         <AboutSection />

@@ -2,6 +2,7 @@ import type { Story } from '@dollar-docket/domain/stories/story';
 
 import { getFeed } from '../feed/feed-store';
 import { dailySummaries } from '../insights/summary-store';
+import { notifiedStories } from '../notifications/notified-stories';
 import { savedStories } from '../saved/saved-store';
 import { watchMatches } from '../watches/watch-store';
 
@@ -10,6 +11,7 @@ export function findStoredStory(storyId: string): Story | undefined {
   return [
     ...(getFeed()?.stories ?? []),
     ...[...watchMatches.getRecords().values()].flat().map((match) => match.story),
+    ...notifiedStories.getValue(),
     ...[...savedStories.getRecords().values()].map((savedStory) => savedStory.story),
     ...[...dailySummaries.getRecords().values()].flatMap((summary) =>
       summary.largestAmountStories.concat(summary.mostCoveredStories),

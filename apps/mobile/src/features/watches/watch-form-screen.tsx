@@ -11,10 +11,10 @@ import { Note } from '../../ui/note';
 import { Screen } from '../../ui/screen';
 import { ScrollContent } from '../../ui/scroll-content';
 import { SegmentedControl } from '../../ui/segmented-control';
-import { SwitchRow } from '../../ui/switch-row';
 import { TextField } from '../../ui/text-field';
 import { SPACING } from '../../ui/theme/tokens';
 import { MatchCountNote } from './match-count-note';
+import { NotifyField } from './notify-field';
 import type { WatchFormParams } from './open-watch-form';
 import { useWatchForm } from './use-watch-form';
 import { getWatchType, WATCH_TYPES } from './watch-labels';
@@ -82,11 +82,7 @@ export function WatchFormScreen(): ReactElement {
             onChange={(matchType) => updateDraft({ matchType })}
           />
         )}
-        <SwitchRow
-          label="Notify me"
-          value={draft.notify}
-          onValueChange={(notify) => updateDraft({ notify })}
-        />
+        <NotifyField value={draft.notify} onValueChange={(notify) => updateDraft({ notify })} />
         <Button label="Save watch" isBusy={isSaving} onPress={() => void submitDraft()} />
         <Note text={texts.scope} />
       </ScrollContent>
