@@ -54,18 +54,21 @@ function parseAmount(match: RegExpMatchArray, followingText: string): Amount {
     : { amountText, amountUsd: parseQuantity(numberText, unit) };
 }
 
-/** Returns the largest US dollar amount in `headline`; the first one wins a tie. */
-export function extractAmount(headline: string): Amount | null {
-  if (!headline.includes('$')) return null;
-
-  let largestAmount: Amount | null = null;
-  for (const match of headline.matchAll(DOLLAR_AMOUNT)) {
+/** Returns every US dollar amount in `headline`, in order. */
+export function listAmounts(headline: string): Amount[] {
+  if (!headline.includes('$')) return [];
+  return [...headline.matchAll(DOLLAR_AMOUNT)].flatMap((match) => {
     const amount = parseAmount(match, headline.slice(match.index + match[0].length));
     const isOtherCurrency =
       OTHER_CURRENCY_PREFIX.test(headline.slice(0, match.index)) ||
       OTHER_CURRENCY_SUFFIX.test(headline.slice(match.index + amount.amountText.length));
-    if (isOtherCurrency || amount.amountUsd > Number.MAX_SAFE_INTEGER) continue;
-    if (amount.amountUsd > (largestAmount?.amountUsd ?? -1)) largestAmount = amount;
-  }
-  return largestAmount;
+    return isOtherCurrency || amount.amountUsd > Number.MAX_SAFE_INTEGER ? [] : amount;
+  });
+}
+
+/** Returns the largest US dollar amount in `headline`; the first one wins a tie. */
+export function extractAmount(headline: string): Amount | null {
+  return (
+    listAmounts(headline).sort((first, second) => second.amountUsd - first.amountUsd)[0] ?? null
+  );
 }

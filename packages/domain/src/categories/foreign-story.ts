@@ -15,6 +15,9 @@ export const REGION_KEYWORD_LISTS = [
   DOLLAR_AMOUNT,
 ];
 
+/** Countries whose outlets write their own currency with a bare "$". */
+const OTHER_DOLLAR_SUFFIX = /\.(?:au|ca|hk|nz|sg)$/;
+
 /** Returns whether the headline or its outlet points to another country, with no US party. */
 export function isForeignStory(
   category: CategoryKey,
@@ -38,7 +41,7 @@ export function isForeignStory(
     isBigMoney ||
     category === 'crypto' ||
     (category === 'scam_alerts' && matches.has(CONSUMER_WARNING));
-  const hasDollarAmount = matches.has(DOLLAR_AMOUNT);
+  const hasDollarAmount = matches.has(DOLLAR_AMOUNT) && !OTHER_DOLLAR_SUFFIX.test(hostname);
   return outletRegion === 'international'
     ? !(isGlobalTopic || hasDollarAmount)
     : !(isGlobalTopic && hasDollarAmount);

@@ -1,5 +1,14 @@
 import type { KeywordRuleSet } from '../keyword-rule';
-import { CONSUMER_WARNING, ENFORCEMENT, FRAUD, SCAM, THEFT } from './shared-vocabulary';
+import {
+  CONSUMER_WARNING,
+  DOLLAR_AMOUNT,
+  ENFORCEMENT,
+  FRAUD,
+  FRAUD_OR_SCAM,
+  PARTY_POLITICS,
+  SCAM,
+  THEFT,
+} from './shared-vocabulary';
 
 const BENEFIT_PROGRAM = `SNAP, snap fraud|benefit, EBT, WIC, TANF,
   food stamp|assistance|aid|benefit, welfare, unemployment, jobless benefit|claim|aid,
@@ -19,27 +28,20 @@ const AID_SUBJECT = `covid, pandemic, coronavirus, daycare, childcare, day|child
 
 const OTHER_WELFARE = `animal|child|police welfare, welfare check`;
 
+const MISUSE = `${FRAUD_OR_SCAM}, ${THEFT}, scheme, false, fake, faked, falsif*, misspent, misus*,
+  improperly, ineligible, lied, lying, illegally, dead|deceased mother|father|parent|relative,
+  allegation`;
+
+const STOLEN_BENEFIT = `SNAP, EBT, food stamp, ghost student,
+  disability|unemployment|security|VA benefit`;
+
 export const BENEFITS_RULES: KeywordRuleSet = {
   rules: [
-    { required: [BENEFIT_PROGRAM, FRAUD], excluded: [SCAM] },
-    {
-      required: [
-        BENEFIT_PROGRAM,
-        `${FRAUD}, ${THEFT}, scheme, false, fake, faked, falsif*, misspent, misus*, improperly, ineligible,
-        lied, lying, illegally, dead|deceased mother|father|parent|relative, allegation`,
-        ENFORCEMENT,
-      ],
-      excluded: ['trump administration|admin, fact check'],
-    },
-    {
-      required: [
-        'SNAP, EBT, food stamp, ghost student, disability|unemployment|security|VA benefit',
-        `${THEFT}, trafficking, skim*`,
-      ],
-      excluded: ['trump, republican, GOP'],
-    },
-    { required: [AID_SUBJECT, 'fraud*, defraud*, bilk*'] },
-    { required: [AID_SUBJECT, `${SCAM}, scheme`, '<amount>', ENFORCEMENT] },
+    { required: [BENEFIT_PROGRAM, FRAUD] },
+    { required: [BENEFIT_PROGRAM, MISUSE, ENFORCEMENT], excluded: [PARTY_POLITICS, 'fact check'] },
+    { required: [STOLEN_BENEFIT, `${THEFT}, trafficking, skim*`], excluded: [PARTY_POLITICS] },
+    { required: [AID_SUBJECT, FRAUD] },
+    { required: [AID_SUBJECT, `${SCAM}, scheme`, DOLLAR_AMOUNT, ENFORCEMENT] },
     { required: ['PPP loan|lawsuit|fund|money, paycheck protection, EIDL', ENFORCEMENT] },
   ],
   excluded: [CONSUMER_WARNING, OTHER_WELFARE],

@@ -20,26 +20,22 @@ const POSITION_OF_TRUST = `${PUBLIC_OFFICIAL}, treasurer, bookkeeper, comptrolle
   from employer|nonprofit|church|charity|union|company|client, from his|her|former employer,
   public|campaign fund`;
 
+const FIGURATIVE_BRIBE = `voter, kid, toddler, player, game, season, star, movie, film,
+  it|is|as a bribe`;
+
+const OTHER_CORRUPTION = `memory|data corruption, of minor, of a minor`;
+
+const ABUSE_OF_OFFICE = `extortion, graft, quid pro quo, straw donor, illegal gratuit*,
+  took|taking|accept* cash, misus* public|campaign|city|county|of`;
+
 export const BRIBERY_RULES: KeywordRuleSet = {
   rules: [
-    {
-      required: [CORRUPTION_CRIME],
-      excluded: ['voter, kid, toddler, player, game, season, star, movie, film, it|is|as a bribe'],
-    },
-    { required: [CORRUPTION_CRIME, PROSECUTION] },
-    {
-      required: ['corruption', CORRUPTION_CASE],
-      excluded: ['memory|data corruption, of minor, of a minor'],
-    },
+    { required: [CORRUPTION_CRIME], excluded: [FIGURATIVE_BRIBE] },
+    { required: [CORRUPTION_CRIME, ENFORCEMENT] },
+    { required: ['corruption', CORRUPTION_CASE], excluded: [OTHER_CORRUPTION] },
     { required: ['corrupt', PROSECUTION] },
-    { required: [POSITION_OF_TRUST, THEFT, `${MONEY}, fund, money`, ENFORCEMENT] },
-    { required: ['treasurer, bookkeeper', THEFT, ENFORCEMENT] },
-    {
-      required: [
-        PUBLIC_OFFICIAL,
-        'extortion, graft, quid pro quo, straw donor, illegal gratuit*, took|taking|accept* cash, misus* public|campaign|city|county|of',
-        PROSECUTION,
-      ],
-    },
+    { required: [THEFT, POSITION_OF_TRUST, `${MONEY}, fund, money`, ENFORCEMENT] },
+    { required: [THEFT, 'treasurer, bookkeeper', ENFORCEMENT] },
+    { required: [ABUSE_OF_OFFICE, PUBLIC_OFFICIAL, PROSECUTION] },
   ],
 };

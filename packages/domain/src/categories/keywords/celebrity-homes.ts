@@ -32,27 +32,19 @@ const PROPERTY_REPORT = `single family, bedroom home|house|residence|condo sells
   beach|county|city|island|valley|area|york|air|francisco|diego 's, inspired,
   's most|priciest|largest`;
 
+const OWNER = `${PERSON_NAME}, ${FAMOUS_PERSON}, <name> <name> 's, owned by <name> <name>`;
+
+const OWNER_ACTION = `<name> <name> list|listed|relist|sell|sold|buy|bought|unloads|offloads`;
+
+/** In a title-case headline, these subjects would pass for a name. */
+const UNNAMED_SUBJECT = `mansion|home|house|estate|penthouse|ranch|condo list*|sell*|sold|bought,
+  couple|family|man|woman list*|sell*|sold|buy|bought, To list|sell|buy`;
+
 export const CELEBRITY_HOMES_RULES: KeywordRuleSet = {
   rules: [
-    {
-      required: [
-        `${PERSON_NAME}, ${FAMOUS_PERSON}, <name> <name> 's, owned by <name> <name>`,
-        HOME,
-        SALE,
-        '<millions>, on|hits the market',
-      ],
-    },
-    { required: [`${PERSON_NAME}, ${FAMOUS_PERSON}, <name> <name> 's`, LUXURY_HOME, SALE] },
-    {
-      required: [
-        '<name> <name> lists|listed|relists|sells|sold|buys|bought|unloads|offloads',
-        HOME,
-        '<millions>',
-      ],
-      excluded: [
-        `mansion|home|house|estate|penthouse|ranch|condo|couple|family|man|woman list*|sell*|sold|buys|bought`,
-      ],
-    },
+    { required: [HOME, OWNER, SALE, '<millions>, on|hits the market'] },
+    { required: [LUXURY_HOME, OWNER, SALE] },
+    { required: [HOME, OWNER_ACTION, '<millions>'], excluded: [UNNAMED_SUBJECT] },
   ],
   excluded: [UNRELATED_CONTEXT, PROPERTY_REPORT],
 };

@@ -1,31 +1,36 @@
 import type { KeywordRuleSet } from '../keyword-rule';
-import { CONSUMER_WARNING, CRYPTOCURRENCY, FRAUD, MONEY, THEFT } from './shared-vocabulary';
+import {
+  CONSUMER_WARNING,
+  CRYPTOCURRENCY,
+  DOLLAR_AMOUNT,
+  FRAUD_OR_SCAM,
+  MONEY,
+  THEFT,
+} from './shared-vocabulary';
 
-const CRYPTO_CRIME = `${FRAUD}, ${THEFT}, heist, launder*, ponzi, phishing, pig butchering, drainer,
-  illicit, extort*, robbery, wash trading`;
+const CRYPTO_CRIME = `${FRAUD_OR_SCAM}, ${THEFT}, heist, launder*, ponzi, phishing, pig butchering,
+  drainer, illicit, extort*, robbery, wash trading`;
 
 const LOSS = `hack, hacked, hacker, exploit, exploited, exploiter, drain*, breach, attacker, seize*,
   seizure, forfeit*`;
 
+const CRYPTO_INSULT = `bitcoin|crypto|is a fraud|scam|ponzi`;
+
+const COURT_EVENT = `charged, indict*, guilty, convicted, sentenc*, pardon*, extradit*, prosecutor`;
+
+const CRYPTO_SERVICE = `exchange, protocol, wallet, token, bridge, ledger, pool, vault`;
+
 export const CRYPTO_RULES: KeywordRuleSet = {
   rules: [
-    {
-      required: [CRYPTOCURRENCY, CRYPTO_CRIME],
-      excluded: ['bitcoin|crypto a fraud|scam|ponzi, is a fraud|scam|ponzi'],
-    },
+    { required: [CRYPTOCURRENCY, CRYPTO_CRIME], excluded: [CRYPTO_INSULT] },
     { required: [CRYPTOCURRENCY, LOSS, MONEY] },
-    {
-      required: [
-        CRYPTOCURRENCY,
-        'charged, indict*, guilty, convicted, sentenc*, pardon*, extradit*, prosecutor',
-      ],
-    },
+    { required: [CRYPTOCURRENCY, COURT_EVENT] },
     { required: ['rug pull, crypto|cryptocurrency|bitcoin|defi hack|hacker|crime|criminal'] },
     {
       required: [
-        'exchange, protocol, wallet, token, bridge, ledger, pool, vault',
-        'hack, hacked, exploit, drain*',
-        '<amount>',
+        CRYPTO_SERVICE,
+        'hack, hacked, hacker, exploit, drained, <amount> drain',
+        DOLLAR_AMOUNT,
       ],
     },
   ],

@@ -4,8 +4,8 @@ import {
   ENFORCEMENT,
   FALSE_CLAIMS,
   FRAUD,
+  FRAUD_OR_SCAM,
   PROSECUTION,
-  SCAM,
   THEFT,
 } from './shared-vocabulary';
 
@@ -31,22 +31,15 @@ const OTHER_CRIME = `investor, investment, securities, PPP, relief, loan, unempl
   romance, voter, election, visa, research, embezzl*, murder, distribut*, trafficking, fentanyl,
   oxycodone`;
 
+const SUSPECT_BILLING = `scheme, billing, billed, falsif*, inflated, inflating`;
+
 export const HEALTHCARE_RULES: KeywordRuleSet = {
   rules: [
-    { required: [HEALTH_PROGRAM, FRAUD], excluded: [SCAM] },
+    { required: [HEALTH_PROGRAM, FRAUD] },
     { required: [HEALTH_PROGRAM, BILLING_FRAUD] },
-    {
-      required: [
-        HEALTH_PROGRAM,
-        `${FRAUD}, ${THEFT}, scheme, billing, billed, falsif*, inflated, inflating`,
-        ENFORCEMENT,
-      ],
-    },
+    { required: [HEALTH_PROGRAM, `${FRAUD_OR_SCAM}, ${THEFT}, ${SUSPECT_BILLING}`, ENFORCEMENT] },
     { required: [PROVIDER, BILLING_FRAUD] },
-    {
-      required: [PROVIDER, 'fraud*, defraud*, bilk*', `${ENFORCEMENT}, <amount>`],
-      excluded: [OTHER_CRIME],
-    },
+    { required: [PROVIDER, FRAUD, `${ENFORCEMENT}, <amount>`], excluded: [OTHER_CRIME] },
     { required: [PROVIDER, 'scheme', '<millions>', PROSECUTION], excluded: [OTHER_CRIME] },
   ],
   excluded: [CONSUMER_WARNING],

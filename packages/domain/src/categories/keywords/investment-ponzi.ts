@@ -1,18 +1,18 @@
 import type { KeywordRuleSet } from '../keyword-rule';
 import {
   CONSUMER_WARNING,
+  CRYPTOCURRENCY,
   ENFORCEMENT,
   FRAUD,
-  MONEY,
   PROSECUTION,
+  SCAM,
   SPORTS,
   THEFT,
 } from './shared-vocabulary';
 
-const INVESTMENT_CRIME = `insider trading|trader, pump and dump, boiler room,
-  securities|investment|investor|stock|commodities|commodity|accounting|forex|trading|affinity fraud*,
-  stock manipulation, investment scam*, fake|bogus|phony|sham|fraudulent investment,
-  cooked|cooking the books`;
+const INVESTMENT_CRIME = `insider trading|trader, boiler room, stock manipulation,
+  securities|investment|investor|stock|accounting fraud*,
+  commodities|commodity|forex|trading|affinity fraud*, cooked|cooking the books`;
 
 const PONZI_SCHEME = `ponzi, pyramid scheme`;
 
@@ -22,49 +22,43 @@ const INVESTOR = `investor, investment, securities, commodities, shareholder, he
 
 const MARKET_REGULATOR = `SEC, CFTC, FINRA, securities and exchange commission`;
 
+const INVESTMENT_SCAM = `investment scam*, fake|bogus|phony|sham|fraudulent investment,
+  pump and dump`;
+
+/** Political speech calls a disliked program "a Ponzi scheme". */
+const PONZI_INSULT = `social security, medicare, is|like|as|just a, a giant|massive|legal,
+  call|called|calling, brand|branded`;
+
+const DEFRAUDING = `defraud*, bilk*, swindl*, fleec*, duped, duping, conned, scammed, scamming`;
+
+const DECEPTION = `misled, mislead*, deceiv*, cheated, cheating, lied, lying`;
+
+const MANIPULATION = `manipulat*, spoofing, front running`;
+
+const FALSE_ACCOUNTS = `inflated|inflating|overstat* revenue|earnings|profit|sales,
+  faked|faking|falsif* revenue|earnings|profit|sales`;
+
 export const INVESTMENT_PONZI_RULES: KeywordRuleSet = {
   rules: [
     { required: [INVESTMENT_CRIME] },
-    // Political speech calls a disliked program "a Ponzi scheme".
-    {
-      required: [PONZI_SCHEME],
-      excluded: [
-        'social security, medicare, is|like|as|just a, a giant|massive|legal, call|called|calling, brand|branded',
-      ],
-    },
+    { required: [INVESTMENT_SCAM], excluded: [CRYPTOCURRENCY] },
+    { required: [PONZI_SCHEME], excluded: [PONZI_INSULT] },
     { required: [PONZI_SCHEME, `${PROSECUTION}, ${MARKET_REGULATOR}, accused, alleged, investor`] },
-    {
-      required: [
-        INVESTOR,
-        'defraud*, bilk*, swindl*, fleec*, duped, duping, conned, scammed, scamming',
-      ],
-    },
+    { required: [INVESTOR, DEFRAUDING] },
     { required: [INVESTOR, FRAUD, ENFORCEMENT] },
-    { required: [INVESTOR, `${THEFT}, scheme, cheat*, lying, lied`, PROSECUTION] },
-    {
-      required: [
-        'investors, shareholders',
-        'misled, misleading, deceiv*, cheated, cheating',
-        ENFORCEMENT,
-      ],
-    },
-    {
-      required: [
-        'inflated|inflating|faked|faking|overstat*|falsif* revenue|earnings|profit|sales, market manipulation',
-        ENFORCEMENT,
-      ],
-    },
-    { required: ['trader', 'spoofing, manipulat*, front running', ENFORCEMENT] },
-    { required: ['startup, fintech', 'founder, CEO', 'fraud, defraud*', ENFORCEMENT] },
-    { required: [MARKET_REGULATOR, `${FRAUD}, ${THEFT}, scheme, manipulat*, spoofing, mislead*`] },
+    { required: [INVESTOR, `${THEFT}, scheme`, PROSECUTION] },
+    { required: ['investors, shareholders', `${DECEPTION}, ${SCAM}`, ENFORCEMENT] },
+    { required: [`${FALSE_ACCOUNTS}, market manipulation`, ENFORCEMENT] },
+    { required: ['trader', MANIPULATION, ENFORCEMENT] },
+    { required: ['startup, fintech', 'founder, CEO', FRAUD, ENFORCEMENT] },
+    { required: ['inside|insider|nonpublic information|tip', 'trade, traded, trading, bet'] },
+    { required: [MARKET_REGULATOR, FRAUD] },
     // The SEC is also a college sports conference.
-    { required: ['SEC|CFTC charges|charged|sues|accuses'], excluded: [SPORTS] },
     {
-      required: [
-        'inside|insider|nonpublic information|tip',
-        'trade, traded, trading, bet, betting',
-      ],
+      required: [MARKET_REGULATOR, `${SCAM}, ${THEFT}, ${MANIPULATION}, ${DECEPTION}, scheme`],
+      excluded: [SPORTS],
     },
+    { required: ['SEC|CFTC charges|charged|sues|accuses'], excluded: [SPORTS] },
   ],
   excluded: [CONSUMER_WARNING],
 };

@@ -1,6 +1,6 @@
 import type { KeywordRuleSet } from '../keyword-rule';
 import { SANCTIONED_COUNTRY } from './other-countries';
-import { ENFORCEMENT, SPORTS } from './shared-vocabulary';
+import { ENFORCEMENT, PROSECUTION, SPORTS } from './shared-vocabulary';
 
 const LAUNDERING = `money launder*, launder, laundered, launderer, laundering, AML, fincen,
   bank secrecy act, money mule, illicit finance|financing,
@@ -8,7 +8,9 @@ const LAUNDERING = `money launder*, launder, laundered, launderer, laundering, A
   FATF, suspicious activity report, beneficial ownership rule|reporting|database,
   corporate transparency act`;
 
-const FIGURATIVE_LAUNDERING = `reputation|image|data|information|citation|content launder*,
+/** Figurative laundering, and AML as acute myeloid leukemia. */
+const UNRELATED_CONTEXT = `leukemia, leukaemia, myeloid, relapsed, refractory, cancer, FDA,
+  AML patient|treatment|drug|therapy, reputation|image|data|information|citation|content launder*,
   launder* its|his|her|their image|reputation`;
 
 const SANCTIONS = `sanction, sanctioned, sanctioning`;
@@ -22,33 +24,25 @@ const DISCIPLINARY_CONTEXT = `${SPORTS}, lawyer, attorney, law firm, motion, con
   ethics, judge sanctions|threatens|orders|imposes|warns, deposition, defamation, discovery,
   frivolous, league, student, school, university, doping`;
 
+const SANCTIONS_PROGRAM = `OFAC, foreign assets control, specially designated, SDN list,
+  related|terrorism|narcotics|proliferation|organizations designation,
+  US|treasury|trump|secondary sanctions,
+  sanctions bill|waiver|relief|legislation|case|compliance|enforcement`;
+
+const SANCTIONS_TARGET = `${SANCTIONED_COUNTRY}, ICC, cartel, hezbollah, hamas, houthi`;
+
+const DESIGNATION = `treasury targets|blacklists|designates, US blacklists`;
+
+const VIOLATION = `evasion, evade*, evading, violat*, circumvent*, busting`;
+
 export const LAUNDERING_SANCTIONS_RULES: KeywordRuleSet = {
   rules: [
-    { required: [LAUNDERING], excluded: [FIGURATIVE_LAUNDERING] },
-    {
-      required: [
-        'OFAC, foreign assets control, specially designated, SDN list, related|terrorism|narcotics|proliferation|organizations designation',
-      ],
-    },
-    { required: [US_AUTHORITY, SANCTIONS], excluded: [DISCIPLINARY_CONTEXT] },
-    { required: ['US|treasury|trump sanctions'] },
-    { required: [US_AUTHORITY, SANCTIONS, `${SANCTIONED_COUNTRY}, ICC, cartel`] },
-    {
-      required: [SANCTIONS, 'evasion, evade*, evading, violat*, circumvent*, busting'],
-      excluded: [DISCIPLINARY_CONTEXT],
-    },
-    {
-      required: [
-        'secondary sanctions, sanctions bill|waiver|relief|legislation|case|compliance|enforcement',
-      ],
-    },
-    { required: ['export control', 'violat*, evade*, evading', ENFORCEMENT] },
-    { required: [SANCTIONS, 'waive*, waiving', SANCTIONED_COUNTRY] },
-    {
-      required: [
-        'treasury targets|blacklists|designates, US blacklists',
-        `${SANCTIONED_COUNTRY}, cartel, network, hezbollah, hamas, houthi`,
-      ],
-    },
+    { required: [LAUNDERING], excluded: [UNRELATED_CONTEXT] },
+    { required: [SANCTIONS_PROGRAM] },
+    { required: [SANCTIONS, US_AUTHORITY], excluded: [DISCIPLINARY_CONTEXT] },
+    { required: [SANCTIONS, `${US_AUTHORITY}, waive*, waiving`, SANCTIONS_TARGET] },
+    { required: [SANCTIONS, VIOLATION, `${SANCTIONS_TARGET}, ${PROSECUTION}, evasion`] },
+    { required: [DESIGNATION, `${SANCTIONS_TARGET}, network`] },
+    { required: ['export control', VIOLATION, ENFORCEMENT] },
   ],
 };

@@ -43,14 +43,14 @@ const LEADER = `starmer, reeves, farage, burnham, badenoch, macron, sarkozy, le 
   duterte, najib, anwar, prabowo, albanese, carney, poilievre, sheinbaum, lula, bolsonaro, milei,
   kirchner, tinubu, ramaphosa, zuma, ruto, mahama, pope, healey, rayner, chalmers`;
 
-const INSTITUTION = `minister, ministry, parliament*, PM, MP, MPs, MLA, MEP, MEPs, chancellor,
-  councillor, crown court, labour, tory, tories, reform UK, SNP, HMRC, DWP, NHS, FCA, SFO, NCA,
-  ofgem, ofcom, CMA, ISA, ISAs, council tax, stamp duty, national insurance, state pension,
-  universal credit, pensioner, martin lewis, VAT, GST, ECB, BoE, BOJ, BoJ, RBA, RBI, RBNZ, BOK,
-  PBOC, SNB, reserve bank, EPPO, europol, CBI, ED, SEBI, Sebi, BJP, FIR, ITR, FBR, FIA, NAB, EFCC,
-  ICPC, EOCO, MACC, ICAC, KPK, NABU, ASIC, ATO, ACCC, AUSTRAC, RCMP, CRA, FINTRAC, sandiganbayan,
-  anti graft, digital arrest, FTSE, ASX, TSX, garda, gardai, NDP, province, provincial, leaseholder,
-  negative gearing`;
+const INSTITUTION = `minister, ministry, parliament*, ex|former|deputy PM, MP, MPs, MLA, MEP, MEPs,
+  chancellor, councillor, crown court, labour, tory, tories, reform UK, SNP, HMRC, DWP, NHS, FCA,
+  SFO, NCA, ofgem, ofcom, CMA, ISA, ISAs, council tax, stamp duty, national insurance,
+  state pension, universal credit, pensioner, martin lewis, VAT, GST, ECB, BoE, BOJ, BoJ, RBA, RBI,
+  RBNZ, BOK, PBOC, SNB, reserve bank, EPPO, europol, CBI, ED, SEBI, Sebi, BJP, FIR, ITR, FBR, FIA,
+  NAB, EFCC, ICPC, EOCO, MACC, ICAC, KPK, NABU, ASIC, ATO, ACCC, AUSTRAC, RCMP, CRA, FINTRAC,
+  sandiganbayan, anti graft, digital arrest, FTSE, ASX, TSX, garda, gardai, NDP, province,
+  provincial, leaseholder, negative gearing`;
 
 /** Companies with little business in the US. */
 const COMPANY = `sainsbury, tesco, morrisons, asda, lloyds, natwest, BT, vodafone, thames water,

@@ -29,20 +29,25 @@ const PRIVATE_DISPUTE = `divorce, defamation, libel, wrongful death|conviction, 
 const REFUND = `refund, refunded, refunding, rebate, to reimburse customer|consumer|victim,
   money back`;
 
+const PUBLIC_PAYMENT = `tariff|tax|IRS|surplus|state|TABOR|my|your|automatic refund|rebate,
+  refund|rebate|stimulus|relief|surplus|settlement check, stimulus payment, tariff dividend,
+  back wages, unclaimed money|property|fund`;
+
+/** Subjects whose settlements concern consumers even when the headline states no amount. */
+const CONSUMER_CASE = `class action, FTC, CFPB, data breach, consumer, deceptive, multistate,
+  opioid, privacy, addiction, users, <number> states, price hike`;
+
+const MASS_REFUND = `${RECIPIENT}, ${CONSUMER_PROTECTION}, eligib*, qualify, tariff, IRS, airline,
+  <millions>, million, billion`;
+
+const UNRELATED_REFUND = `steam, player, medicare, medicaid, no refund, refus*`;
+
+const REPAYMENT = `to repay|credit|compensate|pay customers|consumers|users|borrowers|workers`;
+
 export const REFUNDS_RULES: KeywordRuleSet = {
   rules: [
-    {
-      required: [
-        'tariff|tax|IRS|surplus|state|TABOR|my|your|automatic refund|rebate, refund|rebate|stimulus|relief|surplus|settlement check, stimulus payment, tariff dividend, back wages, unclaimed money|property|fund',
-      ],
-    },
-    {
-      required: [
-        REFUND,
-        `${RECIPIENT}, ${CONSUMER_PROTECTION}, eligib*, qualify, tariff, IRS, airline, million, billion`,
-      ],
-      excluded: ['steam, player, medicare, medicaid, no refund, refus*'],
-    },
+    { required: [PUBLIC_PAYMENT] },
+    { required: [REFUND, MASS_REFUND], excluded: [UNRELATED_REFUND] },
     {
       required: [
         SETTLEMENT,
@@ -53,21 +58,10 @@ export const REFUNDS_RULES: KeywordRuleSet = {
     },
     { required: [PAYMENT, CONSUMER_PROTECTION, MONEY], excluded: [PRIVATE_DISPUTE] },
     { required: [SETTLEMENT, RECIPIENT, MONEY], excluded: [PRIVATE_DISPUTE] },
-    {
-      required: [
-        SETTLEMENT,
-        'class action, FTC, CFPB, data breach, consumer, deceptive, multistate, opioid, privacy, addiction, users, <number> states, price hike',
-      ],
-      excluded: [PRIVATE_DISPUTE],
-    },
-    { required: ['class action', CLAIM_PROCESS, MONEY] },
+    { required: [SETTLEMENT, CONSUMER_CASE], excluded: [PRIVATE_DISPUTE] },
     { required: ['settlement payment|payout|claim|deadline'], excluded: [PRIVATE_DISPUTE] },
-    {
-      required: [
-        'to repay|credit|compensate|pay customers|consumers|users|borrowers|workers|drivers',
-        '<millions>',
-      ],
-    },
+    { required: ['class action', CLAIM_PROCESS, MONEY] },
+    { required: [REPAYMENT, '<millions>'] },
   ],
   excluded: ['merger, acquisition, takeover, buyout', STOCK_REPORT],
 };

@@ -2,15 +2,18 @@ import type { KeywordRuleSet } from '../keyword-rule';
 import {
   CONSUMER_WARNING,
   ENFORCEMENT,
-  FRAUD,
+  FRAUD_OR_SCAM,
   MONEY,
+  PARTY_POLITICS,
+  PROSECUTION,
   SCAM,
   STOCK_REPORT,
   THEFT,
 } from './shared-vocabulary';
 
-const CONSUMER_FRAUD = `smishing, vishing, pig butchering, SIM swap*, check washing,
-  elder|senior|romance|grandparent|sweepstakes|lottery|telemarketing|impostor|imposter fraud*|scheme,
+const CONSUMER_FRAUD = `smishing, vishing, pig butchering, SIM swap*, check washing, scammer,
+  scammed, elder|senior|romance|grandparent|impostor|imposter fraud*|scheme,
+  sweepstakes|lottery|telemarketing fraud*|scheme,
   impersonation|deed|title|charity|online|cyber|phone|AI|deepfake|rental|ticket|contractor fraud,
   gift card fraud|draining|scheme, tech support fraud|scheme, home repair|improvement fraud,
   card|ATM|pump skim*, skimming device|scheme|ring|operation, financial exploitation,
@@ -30,9 +33,9 @@ const SCAM_METHOD = `text, email, phone, caller, robocall, QR code, gift card, g
   scam center|centre|compound|call|ad|network|ring|operation`;
 
 /** In these contexts "scam" is usually an insult, or has no consumer as its victim. */
-const RHETORICAL_CONTEXT = `trump, biden, obama, vance, musk, newsom, mamdani, warren, sanders, GOP,
-  MAGA, democrat, democratic, dem, republican, liberal, leftist, woke, election, voting, ballot,
-  climate, green new, hoax, a|total|giant|complete scam, slam, blast, review, podcast, visa, asylum,
+const RHETORICAL_CONTEXT = `${PARTY_POLITICS}, biden, obama, vance, musk, newsom, mamdani, warren,
+  sanders, MAGA, democratic, dem, liberal, leftist, woke, election, voting, ballot, climate,
+  green new, hoax, a|total|giant|complete scam, slam, blast, review, podcast, visa, asylum,
   immigration, marriage, green card, historical`;
 
 const SECURITY_RESEARCH = `malware, ransomware, backdoor, trojan, RAT, APT, botnet, payload, loader,
@@ -42,58 +45,38 @@ const SECURITY_RESEARCH = `malware, ransomware, backdoor, trojan, RAT, APT, botn
 const ENTERTAINMENT = `movie, film, documentary, docuseries, drama, thriller, episode, video game,
   GTA`;
 
+const SCAM_PRETEXT = `impersonation, jury duty, romance, grandparent, sweepstakes, tech support`;
+
+const FAKE_MESSAGE = `fake|bogus|phony call|text|email|letter|website|invoice|QR,
+  text|email|letter|call is|are fake`;
+
+const PAYMENT_DEMAND = `caller, demand* money|payment, gift card, lose|lost <amount>,
+  out of <amount>`;
+
+const OLDER_VICTIM = `elderly|older victim|couple|woman|man|people|resident|customer`;
+
+const ADVICE = `${CONSUMER_WARNING}, you, your, advice, tip, prevent*`;
+
 export const SCAM_ALERTS_RULES: KeywordRuleSet = {
   rules: [
     { required: [CONSUMER_FRAUD] },
-    { required: ['scammer, scammed'] },
-    { required: [SCAM, CONSUMER_WARNING] },
-    { required: [SCAM, SCAM_METHOD] },
     { required: [SCAM], excluded: [RHETORICAL_CONTEXT] },
-    { required: [SCAM, `${CONSUMER}, lose, lost`], excluded: ['trump, democrat, republican, GOP'] },
-    { required: [FRAUD, CONSUMER_WARNING], excluded: [RHETORICAL_CONTEXT] },
-    {
-      required: [FRAUD, OLDER_ADULT],
-    },
-    { required: [FRAUD, IMPERSONATION, `${CONSUMER}, ${MONEY}`] },
-    { required: ['fraudster', CONSUMER], excluded: [RHETORICAL_CONTEXT] },
-    {
-      required: ['phishing', `${CONSUMER}, ${CONSUMER_WARNING}, user, warn, warning, fake`],
-      excluded: [SECURITY_RESEARCH],
-    },
-    {
-      required: [
-        'identity theft|thieves|fraud',
-        `${CONSUMER_WARNING}, you, your, advice, tip, prevent*`,
-      ],
-      excluded: [ENFORCEMENT],
-    },
-    {
-      required: [
-        `${IMPERSONATION}, fake, bogus, phony`,
-        'FBI|FTC|IRS|police|sheriff|BBB|general warn|warning',
-      ],
-    },
-    {
-      required: [
-        'impersonation, jury duty, romance, grandparent, sweepstakes, tech support',
-        'scheme',
-        ENFORCEMENT,
-      ],
-    },
-    {
-      required: [
-        IMPERSONATION,
-        'caller, demand* money|payment, gift card, lose|lost <amount>, out of <amount>',
-      ],
-    },
-    {
-      required: [
-        'elderly|older victim|couple|woman|man|people|resident|customer',
-        `${THEFT}, scheme`,
-        MONEY,
-      ],
-    },
+    { required: [SCAM, `${CONSUMER_WARNING}, ${SCAM_METHOD}`] },
+    { required: [SCAM, `${CONSUMER}, lose, lost`], excluded: [PARTY_POLITICS] },
+    { required: [FRAUD_OR_SCAM, CONSUMER_WARNING], excluded: [RHETORICAL_CONTEXT] },
+    { required: [FRAUD_OR_SCAM, OLDER_ADULT] },
+    { required: [FRAUD_OR_SCAM, IMPERSONATION, `${CONSUMER}, ${MONEY}`] },
     { required: ['fraud', 'lose, lost, losses', `${CONSUMER}, americans, FTC`] },
+    { required: ['fraudster', CONSUMER], excluded: [RHETORICAL_CONTEXT] },
+    { required: ['phishing', `${CONSUMER}, ${ADVICE}, user, fake`], excluded: [SECURITY_RESEARCH] },
+    { required: ['identity theft|thieves|fraud', ADVICE], excluded: [PROSECUTION] },
+    {
+      required: [`${IMPERSONATION}, ${FAKE_MESSAGE}`, 'warn, warning, DMV, toll'],
+      excluded: [SECURITY_RESEARCH, RHETORICAL_CONTEXT],
+    },
+    { required: [IMPERSONATION, PAYMENT_DEMAND] },
+    { required: [SCAM_PRETEXT, 'scheme', ENFORCEMENT] },
+    { required: [OLDER_VICTIM, `${THEFT}, scheme`, MONEY] },
     { required: ['skimmer', 'ATM, ATMs, gas, pump, store, police, card'] },
   ],
   excluded: [ENTERTAINMENT, STOCK_REPORT],

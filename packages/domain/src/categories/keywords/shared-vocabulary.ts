@@ -3,8 +3,12 @@ export const DOLLAR_AMOUNT = '<amount>';
 export const MONEY = `<amount>, million, billion, trillion, multimillion, multibillion,
   thousands of dollars`;
 
-export const FRAUD = `fraud*, defraud*, antifraud, bilk*, swindl*, scam, scammed, scammer, scamming,
-  con man|men|artist, conman, conned, fleec*, rip|ripped|ripping off, duped, duping`;
+export const SCAM = `scam, scammed, scammer, scamming, scamster, antiscam`;
+
+export const FRAUD = `fraud*, defraud*, antifraud, bilk*, swindl*`;
+
+export const FRAUD_OR_SCAM = `${FRAUD}, ${SCAM}, con man|men|artist, conman, conned, fleec*,
+  rip|ripped|ripping off, duped, duping`;
 
 /** "False claims" alone is more often a fact check. */
 export const FALSE_CLAIMS = `false claims act|allegation|settlement|case|suit|lawsuit|to|for,
@@ -34,8 +38,6 @@ export const CONSUMER_WARNING = `scam alert|warning, fraud alert, consumer alert
   warning issued, BBB, better business bureau,
   warn|warning|warned|urge|alert consumer|resident|senior|taxpayer|customer|user|public|american`;
 
-export const SCAM = `scam, scammed, scammer, scamming, scamster, antiscam`;
-
 export const CRYPTOCURRENCY = `crypto, cryptocurrenc*, cryptoqueen, bitcoin, BTC, ethereum, ether,
   ETH, stablecoin, tether, USDT, USDC, XRP, solana, dogecoin, memecoin, meme coin, NFT, NFTs, defi,
   blockchain, web3, digital|virtual asset|currency, binance, coinbase, bybit, kucoin, OKX, FTX,
@@ -55,5 +57,9 @@ export const STOCK_ADVICE = `stock|stocks|share|ETF|ETFs|crypto|coin to buy|watc
   dividend|growth stock, zacks, worth buying, bull|bear case, jim cramer, stock rating, downgrade,
   reiterate, bulls, buy hold, keep buying, stock market today`;
 
-export const STOCK_REPORT = `stock|shares rise|jump|surge|soar|gain|climb|edge|fall|drop|dip|slip|slide|sink|tumble,
-  stock trader, earnings, EPS, profit, quarterly results`;
+export const STOCK_REPORT = `stock|shares rise|jump|surge|soar|gain|climb|edge,
+  stock|shares fall|drop|dip|slip|slide|sink|tumble, stock trader, EPS,
+  earnings|profit beat|miss|call|guidance|margin|forecast|outlook,
+  quarterly|Q1|Q2|Q3|Q4 earnings|profit|results`;
+
+export const PARTY_POLITICS = `trump, republican, GOP, democrat`;

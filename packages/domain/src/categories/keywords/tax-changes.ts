@@ -1,9 +1,9 @@
 import type { KeywordRuleSet } from '../keyword-rule';
 
-const TAX_POLICY = `tax cut|hike|increase|break|credit|deduction|bracket|law|code|reform|plan|proposal,
-  tax relief|exemption|holiday|rate|incentive|rule|change|policy|policies|package|overhaul|legislation,
-  tax deadline|season|filing|extension|loophole|cap|measure|repeal|suspension|levy|amendment|provision,
-  tax free|exempt|deferred,
+const TAX_POLICY = `tax cut|hike|increase|break|credit|deduction|bracket|rate|cap,
+  tax law|code|reform|plan|proposal|rule|change|policy|policies|package|overhaul|legislation,
+  tax relief|exemption|holiday|incentive|loophole|deadline|season|filing|extension,
+  tax measure|repeal|suspension|amendment|provision, tax free|exempt|deferred,
   wealth|billionaire|millionaire|mansion|estate|inheritance|gift|excise tax,
   gas|gasoline|diesel|fuel|flat|corporate|remittance|payroll tax, capital gains tax,
   pied a terre tax, no tax on, standard|SALT|senior|overtime|charitable deduction, SALT cap,
@@ -25,28 +25,28 @@ const IRS_RULE = `rule, regulation, guidance, limit, bracket, deadline, deductio
 
 const UNRELATED_CONTEXT = `tariff, luxury tax, leak*, layoff, furlough*, workforce, staffing,
   nominee, nomination, IRS chief|commissioner|CEO|agent|officer|lawsuit|settlement|whistleblower,
-  ICE, powerball, mega millions, jackpot, pre|after|before tax, accused, arrest*, charged,
-  approval rating, hidden tax, trump tax on`;
+  ICE, powerball, mega millions, jackpot, pre tax, after taxes, profit after|before tax, accused,
+  arrest*, charged, approval rating, hidden tax, trump tax on`;
+
+const TAX_TYPE = `property|income|sales|state|federal|business|hotel|crypto|home tax, tax on,
+  taxing, to tax`;
+
+const LEGISLATURE = `lawmaker, legislat*, congress, senate, GOP, republican, democrat, ballot,
+  propos*, repeal*, enact*, veto*, treasury, signs law|bill|order, social security`;
+
+/** Thousands of towns and districts set a rate every year; the feed covers federal and state tax. */
+const LOCAL_GOVERNMENT = `school board|district|budget, township, borough, village, selectmen,
+  select board, town|county council|board|budget, county commission*|supervisors, millage,
+  mill rate|levy, tax levy`;
 
 export const TAX_CHANGES_RULES: KeywordRuleSet = {
   rules: [
     { required: [TAX_POLICY] },
-    {
-      required: [
-        'property|income|sales|state|federal|business|hotel|crypto|home tax, tax on, taxing, to tax',
-        LAWMAKING,
-      ],
-    },
+    { required: [TAX_TYPE, LAWMAKING] },
     { required: ['IRS, internal revenue service', IRS_RULE] },
-    {
-      required: [
-        'tax',
-        'lawmaker, legislat*, congress, senate, GOP, republican, democrat, ballot, propos*, repeal*, enact*, veto*, treasury, signs law|bill|order, social security',
-      ],
-      excluded: ['tax dollar|return|record'],
-    },
+    { required: ['tax', LEGISLATURE], excluded: ['tax dollar|return|record'] },
     { required: ['tax bill', LAWMAKING], excluded: ['<amount> tax bill'] },
-    { required: ['401, IRA, roth, HSA, FSA', 'limit, contribution cap|rule, catch up'] },
+    { required: ['401 k, IRA, roth, HSA, FSA', 'limit, contribution cap|rule, catch up'] },
   ],
-  excluded: [UNRELATED_CONTEXT],
+  excluded: [UNRELATED_CONTEXT, LOCAL_GOVERNMENT],
 };

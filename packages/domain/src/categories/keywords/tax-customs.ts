@@ -1,5 +1,11 @@
 import type { KeywordRuleSet } from '../keyword-rule';
-import { CONSUMER_WARNING, ENFORCEMENT, FALSE_CLAIMS, PROSECUTION } from './shared-vocabulary';
+import {
+  CONSUMER_WARNING,
+  ENFORCEMENT,
+  FALSE_CLAIMS,
+  FRAUD,
+  PROSECUTION,
+} from './shared-vocabulary';
 
 const TAX_CRIME = `tax fraud*|evasion|evader|cheat|cheater|crime|offense|conspiracy|perjury,
   false|fraudulent|bogus|phony|fake|falsified|falsifying tax return|filing|refund|document|claim,
@@ -18,29 +24,29 @@ const EVASION = `evade*, evading, evasion, dodg*, underreport*, unreported, unde
   fail|failed|failing|failure to pay|file|report|remit|collect|forward|withhold, hid, hide, hiding,
   conceal*, pocket*, smuggl*, not paying|filing|reporting`;
 
+const TAX_CASE = `tax preparer|preparation|scheme|charge|violation|case|conviction|count|loss,
+  tax scam|refund, return preparer, refund scheme|fraud, preparing tax|federal,
+  conservation easement, employee retention, off the books, offshore account`;
+
+const EMPLOYMENT_TAX = `employment|payroll|withholding tax`;
+
+const INJUNCTION = `bars, barred, injunction, shut down`;
+
+/** Preparers also commit benefit fraud, and "tax dollars" means any public money. */
+const PUBLIC_SPENDING = `PPP, paycheck protection, unemployment, tax dollars`;
+
 export const TAX_CUSTOMS_RULES: KeywordRuleSet = {
   rules: [
     { required: [TAX_CRIME] },
     { required: [CUSTOMS_CRIME] },
-    { required: [TAX, EVASION, ENFORCEMENT] },
-    {
-      required: [DUTY, `${EVASION}, ${FALSE_CLAIMS}, fraud*, undervalu*, misclassif*`, ENFORCEMENT],
-    },
-    {
-      required: [
-        `tax preparer|preparation|scheme|charge|violation|case|conviction|count|loss|scam|refund,
-        return preparer, employment|payroll tax, refund scheme|fraud, preparing tax|federal, conservation easement, employee retention, off the books, offshore account`,
-        `${PROSECUTION}, admit*, bars, barred, injunction, shut down`,
-      ],
-      excluded: ['PPP, paycheck protection, unemployment'],
-    },
-    {
-      required: [TAX, 'fraud*, defraud*, false, obstruct*', PROSECUTION],
-      excluded: ['PPP, paycheck protection, unemployment, tax dollars'],
-    },
+    { required: [TAX, EVASION, ENFORCEMENT], excluded: ['evading police|arrest'] },
+    { required: [EMPLOYMENT_TAX, `${EVASION}, ${PROSECUTION}`] },
+    { required: [DUTY, `${EVASION}, undervalu*, misclassif*`, ENFORCEMENT] },
+    { required: [DUTY, `${FRAUD}, ${FALSE_CLAIMS}`, ENFORCEMENT] },
+    { required: [TAX_CASE, `${PROSECUTION}, ${INJUNCTION}, admit*`], excluded: [PUBLIC_SPENDING] },
+    { required: [TAX, `${FRAUD}, false, obstruct*`, PROSECUTION], excluded: [PUBLIC_SPENDING] },
     { required: ['income', EVASION, PROSECUTION] },
-    { required: ['IRS, tax enforcement', 'fraud', ENFORCEMENT] },
-    { required: ['employment|payroll|withholding tax', EVASION] },
+    { required: ['IRS, tax enforcement', FRAUD, ENFORCEMENT] },
   ],
   excluded: [CONSUMER_WARNING],
 };

@@ -6,7 +6,8 @@ const TECHNOLOGY = `AI, artificial intelligence, agentic, LLM, startup, start up
   software, saas, cloud, cyber, cybersecurity, fintech, insurtech, edtech, healthtech, chip,
   chipmaker, semiconductor, robot*, humanoid, quantum, autonomous, self driving, app, analytics,
   neocloud, openai, anthropic, xai, spacex, databricks, perplexity, mistral, deepseek, coreweave,
-  cerebras, stripe, waymo, anduril, nvidia`;
+  cerebras, stripe, waymo, anduril, nvidia, figma, canva, klarna, revolut, discord, neuralink,
+  tiktok, bytedance`;
 
 /** Too broad for an acquisition, but typical of a company that raises venture capital. */
 const PRODUCT = `platform, security, data, digital, automat*, agent, technology, technologies, labs,
@@ -29,35 +30,29 @@ const OTHER_INCOME = `contract, grant, award, price target, charity, donat*, don
   fundraiser, campaign, PAC, PACs, gala, nonprofit, school, student, university, midterm, election,
   kickstarter, bond, debt, loan`;
 
+const PUBLIC_OFFERING = `IPO, IPOs, initial public offering, go|goes|going public,
+  market|nasdaq debut, direct listing, SPAC`;
+
+const VALUATION = `<millions> valuation, valued at, valuation of|to <millions>, valuation target,
+  dollar valuation, unicorn status`;
+
+const INVESTMENT = `invest <millions> in, invest up to <millions> in,
+  <millions> investment|stake in`;
+
+const ACQUISITION_RULES = MNA_RULES.rules.map(({ required, excluded = [] }): KeywordRule => ({
+  required: [TECHNOLOGY, ...required],
+  excluded: [...excluded, ...(MNA_RULES.excluded ?? [])],
+}));
+
 export const TECH_AI_RULES: KeywordRuleSet = {
   rules: [
-    { required: [TECHNOLOGY, FUNDRAISING], excluded: [OTHER_INCOME] },
-    { required: [FUNDING_ROUND] },
-    {
-      required: [
-        'invest|invests <millions> in, invest up to <millions> in, <millions> investment|stake in',
-        'startup, start up, openai, anthropic, xai',
-      ],
-    },
+    { required: [FUNDRAISING, TECHNOLOGY], excluded: [OTHER_INCOME] },
+    { required: [FUNDING_ROUND], excluded: ['grant, application'] },
     { required: [FUNDRAISING, PRODUCT], excluded: [OTHER_INCOME] },
-    {
-      required: [
-        TECHNOLOGY,
-        'IPO, IPOs, initial public offering, go|goes|going public, market|nasdaq debut, direct listing, SPAC',
-      ],
-    },
-    {
-      required: [
-        TECHNOLOGY,
-        '<millions> valuation,  valued at, valuation of|to <millions>, valuation target, dollar valuation, unicorn status',
-        MONEY,
-      ],
-      excluded: ['stock, shares, market, nvidia'],
-    },
-    ...MNA_RULES.rules.map(({ required, excluded = [] }): KeywordRule => ({
-      required: [TECHNOLOGY, ...required],
-      excluded: [...excluded, ...(MNA_RULES.excluded ?? [])],
-    })),
+    { required: [INVESTMENT, 'startup, start up, openai, anthropic, xai'] },
+    { required: [PUBLIC_OFFERING, TECHNOLOGY] },
+    { required: [VALUATION, TECHNOLOGY, MONEY], excluded: ['stock, shares, market, nvidia'] },
+    ...ACQUISITION_RULES,
   ],
   excluded: [STOCK_ADVICE, SPORTS],
 };
