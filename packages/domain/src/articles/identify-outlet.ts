@@ -3,17 +3,12 @@ import { getDomain } from 'tldts';
 import type { OutletIdentity } from '../headlines/strip-outlet-name';
 import type { Article } from './article';
 
-/** Private suffixes count, so two sites on one blog host are two outlets. */
-function getRegistrableDomain(hostnameOrUrl: string): string | null {
-  return getDomain(hostnameOrUrl, { allowPrivateDomains: true });
-}
+type Outlet = Pick<Article, 'outletDomain' | 'outletName'>;
 
-/** Returns null when neither `hostname` nor `url` has a registrable domain. */
-export function identifyOutlet(
-  { hostname, outletName }: OutletIdentity,
-  url: string,
-): Pick<Article, 'outletDomain' | 'outletName'> | null {
-  const outletDomain = getRegistrableDomain(hostname) ?? getRegistrableDomain(url);
+/** Returns null when `hostname` has no registrable domain. */
+export function identifyOutlet({ hostname, outletName }: OutletIdentity): Outlet | null {
+  // Private suffixes count, so that two sites on one blog host are two outlets.
+  const outletDomain = getDomain(hostname, { allowPrivateDomains: true });
   if (outletDomain === null) return null;
   // The aggregator repeats the hostname in `outletName` when it knows no name.
   const hasName = outletName !== '' && outletName !== hostname;

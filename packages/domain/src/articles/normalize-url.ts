@@ -1,14 +1,14 @@
 /** A normalized URL is ASCII, so this is below PostgreSQL's 2,704-byte limit for a btree key. */
-export const MAX_URL_LENGTH = 2048;
+const MAX_URL_LENGTH = 2048;
 
 /** Captures origin, path and query. A URL with credentials does not match. */
-const HTTP_URL = /^(https?:\/\/[\w%.-]+(?::\d{1,5})?)(\/[^?#]*)?(?:\?([^#]*))?(?:#.*)?$/i;
+const HTTP_URL = /^(https?:\/\/[\w.-]+(?::\d{1,5})?)(\/[^?#]*)?(?:\?([^#]*))?(?:#.*)?$/i;
 const CONTROL_OR_LONE_SURROGATE = /[\p{Cc}\p{Cs}]/u;
 const UNENCODED_CHARACTERS = /[^!-~]+/g;
 
 const TRACKING_PARAMETER_PREFIX = /^(?:utm|at|mc|ns|guce)_/;
 const TRACKING_PARAMETERS = new Set(
-  `_ga _gl _hsenc _hsmi cmp cmpid dclid fbclid ftag gbraid gclid guccounter igshid ito mkt_tok
+  `.tsrc _ga _gl _hsenc _hsmi cmp cmpid dclid fbclid ftag gbraid gclid guccounter igshid ito mkt_tok
   msclkid ncid ocid ref_src smid smtyp sr_share taid traffic_source twclid wbraid yclid`.split(
     /\s+/,
   ),

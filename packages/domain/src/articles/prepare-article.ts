@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { getHostname } from 'tldts';
 import { z } from 'zod';
 
 import { extractAmount } from '../amounts/extract-amount';
@@ -11,8 +12,8 @@ import { identifyOutlet } from './identify-outlet';
 import { normalizeUrl } from './normalize-url';
 
 /** At 3 bytes per UTF-16 code unit, this is below PostgreSQL's 2,704-byte limit for a btree key. */
-export const MAX_TITLE_LENGTH = 600;
-export const MAX_OUTLET_NAME_LENGTH = 253;
+const MAX_TITLE_LENGTH = 600;
+const MAX_OUTLET_NAME_LENGTH = 253;
 const MAX_HOSTNAME_LENGTH = 253;
 
 const recordSchema = z.object({
@@ -23,7 +24,12 @@ const recordSchema = z.object({
   title: z.string().max(MAX_TITLE_LENGTH),
   lang: z.string(),
 });
-const dateSchema = z.union([z.iso.datetime({ offset: true }), z.iso.date()]);
+const dateSchema = z.union([
+  z.iso.datetime({ offset: true }),
+  z.iso.date(),
+  // A time without an offset is UTC, whatever the server's time zone.
+  z.iso.datetime({ local: true }).transform((date) => `${date}Z`),
+]);
 const ENGLISH_LANGUAGE_TAG = /^en(?:$|[-_])/i;
 
 /** Only `invalid` marks a malformed record; the others mark news that the feed does not carry. */
@@ -44,21 +50,22 @@ function dropRecord(reason: DropReason): PreparedArticle {
 
 /**
  * Converts one parsed line of the GDELT Article List into an article first seen at `now`.
- * Most records are off-topic, so URL, date and domain parsing follow categorization.
+ * Most records are off-topic, so URL, date and outlet parsing follow categorization.
  */
 export function prepareArticle(record: unknown, now: Date): PreparedArticle {
   const { success, data: fields } = recordSchema.safeParse(record);
   if (!success) return dropRecord('invalid');
   if (!ENGLISH_LANGUAGE_TAG.test(fields.lang)) return dropRecord('not_english');
 
-  const hostname = sanitizeText(fields.domain ?? '').toLowerCase();
+  const hostname =
+    sanitizeText(fields.domain ?? '').toLowerCase() || (getHostname(fields.url) ?? '');
   const outletIdentity = { hostname, outletName: sanitizeText(fields.outletName ?? '') };
   const headline = sanitizeHeadline(fields.title, outletIdentity);
   const categorization = categorizeHeadline(headline, hostname);
   if (categorization.status === 'dropped') return categorization;
 
   const url = normalizeUrl(fields.url);
-  const outlet = identifyOutlet(outletIdentity, fields.url);
+  const outlet = identifyOutlet(outletIdentity);
   if (url === null || outlet === null) return dropRecord('invalid');
 
   const publishedAt = parsePublishedAt(fields.date, now);

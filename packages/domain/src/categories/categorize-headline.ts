@@ -60,9 +60,14 @@ function listMatchedKeywords(headline: string, matches: KeywordMatch[]): string[
   const ranges: KeywordMatch[] = [];
   for (const match of [...matches].sort((first, second) => first.startIndex - second.startIndex)) {
     const previous = ranges.at(-1);
-    if (previous === undefined || match.startIndex > previous.endIndex + 1)
+    if (
+      previous !== undefined &&
+      headline.slice(previous.endIndex, match.startIndex).trim() === ''
+    ) {
+      previous.endIndex = Math.max(previous.endIndex, match.endIndex);
+    } else {
       ranges.push({ ...match });
-    else previous.endIndex = Math.max(previous.endIndex, match.endIndex);
+    }
   }
   return [...new Set(ranges.map((range) => headline.slice(range.startIndex, range.endIndex)))];
 }

@@ -1,6 +1,11 @@
 import { CATEGORIES, type CategoryKey } from './category';
 import type { KeywordMatches } from './keyword-index';
-import { FOREIGN_PARTY, GLOBAL_CRYPTO_CASE, SANCTIONED_COUNTRY } from './keywords/other-countries';
+import {
+  FOREIGN_PARTY,
+  FOREIGN_WAR,
+  GLOBAL_CRYPTO_CASE,
+  SANCTIONED_COUNTRY,
+} from './keywords/other-countries';
 import { CONSUMER_WARNING, DOLLAR_AMOUNT } from './keywords/shared-vocabulary';
 import { US_COMPANY, US_PARTY } from './keywords/united-states';
 import { getOutletRegion } from './outlet-region';
@@ -10,6 +15,7 @@ export const REGION_KEYWORD_LISTS = [
   US_COMPANY,
   FOREIGN_PARTY,
   SANCTIONED_COUNTRY,
+  FOREIGN_WAR,
   GLOBAL_CRYPTO_CASE,
   CONSUMER_WARNING,
   DOLLAR_AMOUNT,
@@ -32,7 +38,8 @@ export function isForeignStory(
   const outletRegion = getOutletRegion(hostname);
   if (outletRegion === 'us_government') return false;
   if (matches.has(FOREIGN_PARTY)) return true;
-  if (matches.has(SANCTIONED_COUNTRY)) return category !== 'laundering_sanctions';
+  const isWarEffect = category === 'rates' && matches.has(FOREIGN_WAR);
+  if (matches.has(SANCTIONED_COUNTRY) && !isWarEffect) return category !== 'laundering_sanctions';
   if (outletRegion === 'unknown' || matches.has(US_COMPANY)) return false;
 
   // The headline names no country. Deals, crypto cases and scam advice apply worldwide, whereas

@@ -1,3 +1,4 @@
+import { groupBy } from '../collections/group-by';
 import type { KeywordMatches } from './keyword-index';
 import type { KeywordList } from './keyword-list';
 
@@ -25,15 +26,16 @@ type RuleIndex<Label> = Map<KeywordList, IndexedRule<Label>[]>;
 
 /** Indexes labelled rule sets, which are given in priority order. */
 export function buildRuleIndex<Label>(ruleSets: [Label, KeywordRuleSet][]): RuleIndex<Label> {
-  const index: RuleIndex<Label> = new Map();
-  let rank = 0;
-  for (const [label, { rules, excluded: sharedExcluded = [] }] of ruleSets) {
-    for (const { required, excluded = [] } of rules) {
-      const rule = { label, rank: rank++, required, excluded: [...excluded, ...sharedExcluded] };
-      index.set(required[0], [...(index.get(required[0]) ?? []), rule]);
-    }
-  }
-  return index;
+  const indexedRules = ruleSets
+    .flatMap(([label, ruleSet]) =>
+      ruleSet.rules.map(({ required, excluded = [] }) => ({
+        label,
+        required,
+        excluded: [...excluded, ...(ruleSet.excluded ?? [])],
+      })),
+    )
+    .map((rule, rank) => ({ ...rule, rank }));
+  return groupBy(indexedRules, (rule) => rule.required[0]);
 }
 
 export function collectKeywordLists(index: RuleIndex<unknown>): KeywordList[] {

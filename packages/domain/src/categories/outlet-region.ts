@@ -20,13 +20,15 @@ const FOREIGN_OUTLETS = `biggo businessstandard cgtn chosun dailysabah dawn dw e
   xinhuanet ynetnews zawya`;
 
 /** Places that seldom occur in the hostname of a US outlet. */
-const FOREIGN_PLACES = `africa arab asia australia bahrain balkan bangkok bangladesh belize bermuda
-  borneo brazil brussels cambodia canad caribbean china copenhagen costarica cyprus deccan dhaka
-  dominican egypt ethiopia europe fiji filipino gambia ghana guyana hindu ireland irish israel jakarta
-  jamaica japan jerusalem kazakh kenya khaleej khmer korea kuwait kyiv lanka liberia libya macau malawi
-  malay maldives malta manila moldova morocco moscow myanmar namibia nepal newzealand nigeria pakistan
-  philippine portugal prague qatar romania rwanda saudi scotland scotsman singapore spain sweden swiss
-  taipei taiwan tehran thailand tokyo toronto uganda ukrain vancouver vietnam winnipeg zambia zimbabwe`;
+const FOREIGN_PLACES = `afghan africa arab armenia asia australia azer bahamas bahrain balkan
+  bangkok bangladesh barbados belize bermuda borneo brazil brussels buenosaires cambodia canad
+  caribbean cayman china copenhagen costarica cyprus deccan dhaka dominican egypt ethiopia europe
+  fiji filipino gambia ghana gibraltar guyana hindu hongkong indonesia iraq ireland irish isleofman
+  israel jakarta jamaica japan jerusalem kazakh kenya khaleej khmer korea kuwait kyiv lanka liberia
+  libya macau malawi malay maldives malta manila moldova morocco moscow myanmar namibia nepal
+  newzealand nigeria pakistan philippine portugal prague qatar romania rwanda saudi scotland
+  scotsman singapore spain sweden swiss taipei taiwan tanzania tehran thailand tokyo toronto
+  trinidad turkiye uganda ukrain uzbek vancouver vietnam winnipeg zambia zimbabwe`;
 
 function parseNames(names: string): string[] {
   return names.split(/\s+/);

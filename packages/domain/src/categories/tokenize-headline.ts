@@ -15,7 +15,7 @@ type TokenClass = (typeof TOKEN_CLASSES)[number];
 export interface HeadlineToken {
   /** Lower case without accents. */
   word: string;
-  /** The original case, without the periods of an abbreviation. */
+  /** The original case, without the punctuation of "U.S." and "401(k)". */
   casedWord: string;
   tokenClasses: TokenClass[];
   startIndex: number;
@@ -25,11 +25,14 @@ export interface HeadlineToken {
 const NUMBER = String.raw`\d+(?:[.,]\d+)*`;
 const CURRENCY_SYMBOL = String.raw`(?:[A-Z]{0,3}\$|[£€₹₦¥₱₩]|Rs\.?|RM|Rp|Tk|K?Shs?|AED|GH[S₵¢]) ?`;
 const AMOUNT = String.raw`${CURRENCY_SYMBOL}${NUMBER}(?:[ -](?:[MmBb]|[Tt][Rr])(?:illion|ILLION|l?n)\b|[A-Za-z]*)`;
+const NUMERAL = String.raw`${NUMBER}(?:%|\([A-Za-z]\)|[A-Za-z\d]*)`;
 const ABBREVIATION = String.raw`(?:[A-Za-z]\.)+[A-Za-z]\b\.?`;
 const WORD = String.raw`[A-Za-z\u00c0-\u024f][A-Za-z\d\u00c0-\u024f\u0300-\u036f]*(?:&[A-Z]\b)?`;
 const POSSESSIVE_SUFFIX = String.raw`['\u2019][Ss]\b`;
+/** A token that matches no keyword, so that no phrase spans two clauses. */
+const CLAUSE_SEPARATOR = '[,;:?!]';
 const TOKEN = new RegExp(
-  [AMOUNT, `${NUMBER}(?:%|[A-Za-z\\d]*)`, ABBREVIATION, WORD, POSSESSIVE_SUFFIX].join('|'),
+  [AMOUNT, NUMERAL, ABBREVIATION, WORD, POSSESSIVE_SUFFIX, CLAUSE_SEPARATOR].join('|'),
   'g',
 );
 const AMOUNT_TOKEN = new RegExp(`^${AMOUNT}`);
@@ -55,7 +58,7 @@ function createToken(text: string, startIndex: number): HeadlineToken {
     const tokenClasses: TokenClass[] = text.charCodeAt(0) === word.charCodeAt(0) ? [] : ['<name>'];
     return { word, casedWord: text, tokenClasses, startIndex, endIndex };
   }
-  const casedWord = text.replaceAll('.', '');
+  const casedWord = text.replace(/[.()]/g, '');
   const tokenClasses = classifyToken(text);
   return { word: foldText(casedWord), casedWord, tokenClasses, startIndex, endIndex };
 }

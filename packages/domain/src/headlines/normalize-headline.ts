@@ -1,7 +1,7 @@
 import { foldText } from '../text/fold-text';
 
 /** A number with its decimal point, or a run of letters and digits. */
-const TOKEN = /\d+\.\d+[a-z]*|[a-z\d\u00df-\u1fff\u3040-\ud7ff]+/g;
+const TOKEN = /\d+\.\d+[a-z]*|[a-z\d\u00df-\u02af\u0370-\u1fff\u3040-\ud7ff]+/g;
 /** Apostrophes, thousands separators, and the periods of abbreviations such as "U.S.". */
 const WORD_INTERNAL_PUNCTUATION = /'|,(?=\d{3})|\.(?=[a-z]\b)/g;
 

@@ -8,6 +8,9 @@ export interface OutletIdentity {
 
 const SEPARATOR = /((?:^| )(?:[-|\u2013\u2014\u2022\u00b7\u00bb]|--|::) )/;
 
+/** Local papers put a section before their name: "Headline | Local News | example.com". */
+const SECTION_NAME = / \|(?: [^ |]+){1,3}$/;
+
 /** Reduces "The Example Times", " - example-times" and "ExampleTimes" to one comparable key. */
 function getNameKey(name: string): string {
   return foldText(name)
@@ -33,7 +36,8 @@ export function stripOutletName(title: string, outlet: OutletIdentity): string {
   for (let index = 2; index < parts.length; index += 2) {
     const candidateNames = new Set([parts[index] ?? '', parts.slice(index).join('')]);
     if ([...candidateNames].some((name) => outletKeys.includes(getNameKey(name)))) {
-      return parts.slice(0, index - 1).join('');
+      const headline = parts.slice(0, index - 1).join('');
+      return parts[index - 1] === ' | ' ? headline.replace(SECTION_NAME, '') : headline;
     }
   }
   return outletKeys.includes(getNameKey(parts[0] ?? '')) ? parts.slice(2).join('') : title;

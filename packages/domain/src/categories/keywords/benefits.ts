@@ -1,6 +1,7 @@
 import type { KeywordRuleSet } from '../keyword-rule';
 import {
   CONSUMER_WARNING,
+  DATA_OR_DRUG_THEFT,
   DOLLAR_AMOUNT,
   ENFORCEMENT,
   FRAUD,
@@ -38,7 +39,10 @@ const STOLEN_BENEFIT = `SNAP, EBT, food stamp, ghost student,
 export const BENEFITS_RULES: KeywordRuleSet = {
   rules: [
     { required: [BENEFIT_PROGRAM, FRAUD] },
-    { required: [BENEFIT_PROGRAM, MISUSE, ENFORCEMENT], excluded: [PARTY_POLITICS, 'fact check'] },
+    {
+      required: [BENEFIT_PROGRAM, MISUSE, ENFORCEMENT],
+      excluded: [PARTY_POLITICS, DATA_OR_DRUG_THEFT, 'fact check'],
+    },
     { required: [STOLEN_BENEFIT, `${THEFT}, trafficking, skim*`], excluded: [PARTY_POLITICS] },
     { required: [AID_SUBJECT, FRAUD] },
     { required: [AID_SUBJECT, `${SCAM}, scheme`, DOLLAR_AMOUNT, ENFORCEMENT] },

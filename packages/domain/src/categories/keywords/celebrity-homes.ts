@@ -8,7 +8,7 @@ const HOME = `${LUXURY_HOME}, home, house, estate, ranch, compound, condo, apart
 
 const SALE = `list, listed, listing, relist*, sell, sold, selling, sale, buy, bought, buyer,
   purchas*, unload*, offload*, snap|snapped|scoop up, hit|on the market, hits|on market, asks,
-  asking, price cut, slash*`;
+  asking, price cut, cut|drop|lower price, cut|drop|lower the price, slash*`;
 
 const FAMOUS_PERSON = `star, superstar, celebrity, actor, actress, singer, rapper, musician, rocker,
   comedian, supermodel, filmmaker, TV|show host, legend, icon, billionaire, mogul, tycoon, heiress,
@@ -44,6 +44,7 @@ export const CELEBRITY_HOMES_RULES: KeywordRuleSet = {
   rules: [
     { required: [HOME, OWNER, SALE, '<millions>, on|hits the market'] },
     { required: [LUXURY_HOME, OWNER, SALE] },
+    { required: [FAMOUS_PERSON, 'lists, relists, sells, buys', 'home, ranch, condo'] },
     { required: [HOME, OWNER_ACTION, '<millions>'], excluded: [UNNAMED_SUBJECT] },
   ],
   excluded: [UNRELATED_CONTEXT, PROPERTY_REPORT],

@@ -1,6 +1,7 @@
 import type { KeywordRuleSet } from '../keyword-rule';
 import {
   CONSUMER_WARNING,
+  DATA_OR_DRUG_THEFT,
   ENFORCEMENT,
   FALSE_CLAIMS,
   FRAUD,
@@ -37,7 +38,10 @@ export const HEALTHCARE_RULES: KeywordRuleSet = {
   rules: [
     { required: [HEALTH_PROGRAM, FRAUD] },
     { required: [HEALTH_PROGRAM, BILLING_FRAUD] },
-    { required: [HEALTH_PROGRAM, `${FRAUD_OR_SCAM}, ${THEFT}, ${SUSPECT_BILLING}`, ENFORCEMENT] },
+    {
+      required: [HEALTH_PROGRAM, `${FRAUD_OR_SCAM}, ${THEFT}, ${SUSPECT_BILLING}`, ENFORCEMENT],
+      excluded: [DATA_OR_DRUG_THEFT],
+    },
     { required: [PROVIDER, BILLING_FRAUD] },
     { required: [PROVIDER, FRAUD, `${ENFORCEMENT}, <amount>`], excluded: [OTHER_CRIME] },
     { required: [PROVIDER, 'scheme', '<millions>', PROSECUTION], excluded: [OTHER_CRIME] },

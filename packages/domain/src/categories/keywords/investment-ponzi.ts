@@ -31,7 +31,7 @@ const PONZI_INSULT = `social security, medicare, is|like|as|just a, a giant|mass
 
 const DEFRAUDING = `defraud*, bilk*, swindl*, fleec*, duped, duping, conned, scammed, scamming`;
 
-const DECEPTION = `misled, mislead*, deceiv*, cheated, cheating, lied, lying`;
+const DECEPTION = `misled, mislead*, deceiv*, cheated, cheating, lied|lying to investors`;
 
 const MANIPULATION = `manipulat*, spoofing, front running`;
 
@@ -52,7 +52,7 @@ export const INVESTMENT_PONZI_RULES: KeywordRuleSet = {
     { required: ['trader', MANIPULATION, ENFORCEMENT] },
     { required: ['startup, fintech', 'founder, CEO', FRAUD, ENFORCEMENT] },
     { required: ['inside|insider|nonpublic information|tip', 'trade, traded, trading, bet'] },
-    { required: [MARKET_REGULATOR, FRAUD] },
+    { required: [MARKET_REGULATOR, FRAUD], excluded: [CRYPTOCURRENCY] },
     // The SEC is also a college sports conference.
     {
       required: [MARKET_REGULATOR, `${SCAM}, ${THEFT}, ${MANIPULATION}, ${DECEPTION}, scheme`],

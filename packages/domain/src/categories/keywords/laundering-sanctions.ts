@@ -27,7 +27,8 @@ const DISCIPLINARY_CONTEXT = `${SPORTS}, lawyer, attorney, law firm, motion, con
 const SANCTIONS_PROGRAM = `OFAC, foreign assets control, specially designated, SDN list,
   related|terrorism|narcotics|proliferation|organizations designation,
   US|treasury|trump|secondary sanctions,
-  sanctions bill|waiver|relief|legislation|case|compliance|enforcement`;
+  sanctions bill|waiver|relief|legislation|case|compliance|enforcement,
+  sanctions evasion|evader|violation|busting`;
 
 const SANCTIONS_TARGET = `${SANCTIONED_COUNTRY}, ICC, cartel, hezbollah, hamas, houthi`;
 
@@ -41,7 +42,10 @@ export const LAUNDERING_SANCTIONS_RULES: KeywordRuleSet = {
     { required: [SANCTIONS_PROGRAM] },
     { required: [SANCTIONS, US_AUTHORITY], excluded: [DISCIPLINARY_CONTEXT] },
     { required: [SANCTIONS, `${US_AUTHORITY}, waive*, waiving`, SANCTIONS_TARGET] },
-    { required: [SANCTIONS, VIOLATION, `${SANCTIONS_TARGET}, ${PROSECUTION}, evasion`] },
+    {
+      required: [SANCTIONS, VIOLATION, `${SANCTIONS_TARGET}, ${PROSECUTION}, <millions>`],
+      excluded: [DISCIPLINARY_CONTEXT],
+    },
     { required: [DESIGNATION, `${SANCTIONS_TARGET}, network`] },
     { required: ['export control', VIOLATION, ENFORCEMENT] },
   ],

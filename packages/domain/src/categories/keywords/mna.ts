@@ -14,9 +14,9 @@ const DEAL = `merger, megamerger, M&A,
 const DEAL_NOUN = `acquisition, acquire*, acquiring, takeover, buyout, to merge, merged, merging,
   tie up, divest*`;
 
-const DEAL_CONTEXT = `<millions>, billion, deal, credit union, complet*, close, closed, closing,
-  announc*, approv*, clear, block*, finaliz*, antitrust, regulator, FTC, FCC, DOJ, shareholder,
-  private equity, company, firm, startup, rival, bank, spectrum, explor*, talk`;
+const DEAL_CONTEXT = `<millions>, billion, deal, agree, agreed, credit union, complet*, close,
+  closed, closing, announc*, approv*, clear, block*, finaliz*, antitrust, regulator, FTC, FCC, DOJ,
+  shareholder, private equity, company, firm, startup, rival, bank, spectrum, explor*, talk`;
 
 const PURCHASE = `to buy|sell|purchase, buys, sells, buying, sold, bought, sale of, snap|scoop up,
   bid for`;
@@ -42,7 +42,7 @@ const SPORTS_TEAM = `yankees, mets, dodgers, cubs, red|white sox, blue jays, bra
 const ACQUISITION = `to|will acquire, acquires, acquired by, acquisition of|by,
   agree|agreed|talk|deal|offer|bid|plan to buy, <name> takeover|buyout of <name>`;
 
-const NAMED_BUYER = `<name> to buy, <name> buys|buying, sold to <name>`;
+const NAMED_BUYER = `<name>|move|set|seek|look to buy, <name> buys|buying, sold to <name>`;
 
 const TARGET_COMPANY = `startup, rival, maker, firm, majority|controlling stake`;
 
@@ -61,8 +61,10 @@ const OTHER_PURCHASE = `museum, zoo, library, army, navy, air force, police, she
   hospital|locally|community acquired, talent|customer|user|language|data acquisition, painting,
   rights, novel, documentary, acquires|buys|buy|in|of|more bitcoin, BTC, ETH, buyback, buy back,
   bond, soybean, beef, diesel, LNG, crude, barrels, buy <percent>, chips, GPUs, tickets, mansion,
-  penthouse, condo, apartment, home for, mineral|mining claim,
-  gold|copper|lithium project|property`;
+  penthouse, condo, apartment, home for, mineral|mining claim, gold|copper|lithium project|property,
+  fire department, land trust, conservancy, university|college|city|county|town|team acquires|buys,
+  university|college|city|county|town to acquire|buy, office|industrial building|portfolio|property,
+  shopping center, multifamily`;
 
 /** Mergers, buyouts and takeovers in which no company changes hands. */
 const OTHER_MERGER = `black hole, galaxies, galactic, quasar, neutron, astronom*,

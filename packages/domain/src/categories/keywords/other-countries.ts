@@ -20,7 +20,7 @@ const ASIA_PACIFIC = `china, chinese, hong kong, HK, macau, macao, taiwan*, japa
   tamil nadu, kashmir, islamabad, karachi, lahore, sindh, dhaka, colombo, kathmandu, bangkok,
   phuket, pattaya, hanoi, phnom penh, kuala lumpur, penang, johor, sabah, sarawak, jakarta, bali,
   manila, tbilisi, baku, sydney, melbourne, brisbane, perth, adelaide, canberra, queensland, NSW,
-  auckland, christchurch, timor, brunei, pilipinas, solomon islands, samoa`;
+  auckland, christchurch, timor, brunei, pilipinas, solomon islands, samoa, cook islands`;
 
 const MIDDLE_EAST_AFRICA = `israel*, palestin*, gaza, west bank, leban*, iraq*, jordanian, saudi,
   UAE, emirati, dubai, abu dhabi, qatar*, kuwait*, bahrain*, oman, omani, egypt*, morocc*, algeria*,
@@ -36,12 +36,15 @@ const AMERICAS = `canada, canadian, ontario, quebec, alberta, manitoba, saskatch
   argentin*, chile, chilean, peru, peruvian, colombia*, ecuador*, bolivia*, paraguay*, uruguay*,
   guyan*, panama*, costa rica*, hondura*, guatemala*, salvador*, belize*, haiti*, dominican,
   jamaica*, trinidad, bahamas, barbados, bermuda, cayman, buenos aires, sao paulo, Sask, PEI,
-  newfoundland, british columbia`;
+  newfoundland, british columbia, curacao, aruba, suriname, antigua, grenada`;
 
 const LEADER = `starmer, reeves, farage, burnham, badenoch, macron, sarkozy, le pen, merz, meloni,
   orban, zelensk*, erdogan, netanyahu, modi, gandhi, imran khan, xi jinping, takaichi, marcos,
   duterte, najib, anwar, prabowo, albanese, carney, poilievre, sheinbaum, lula, bolsonaro, milei,
-  kirchner, tinubu, ramaphosa, zuma, ruto, mahama, pope, healey, rayner, chalmers`;
+  kirchner, tinubu, ramaphosa, zuma, ruto, mahama, pope, healey, rayner, chalmers, yoon, lee jae,
+  hasina, yunus, kejriwal, sharif, rajapaksa, thaksin, hun sen|manet, ishiba, trudeau, sturgeon,
+  sunak, mandelson, von der leyen, lagarde, pedro sanchez, vucic, babis, fico, tusk, yermak,
+  imamoglu, sisi, petro, noboa, bukele, boluarte, fujimori, museveni, mnangagwa, buhari`;
 
 const INSTITUTION = `minister, ministry, parliament*, ex|former|deputy PM, MP, MPs, MLA, MEP, MEPs,
   chancellor, councillor, crown court, labour, tory, tories, reform UK, SNP, HMRC, DWP, NHS, FCA,
@@ -50,7 +53,7 @@ const INSTITUTION = `minister, ministry, parliament*, ex|former|deputy PM, MP, M
   RBNZ, BOK, PBOC, SNB, reserve bank, EPPO, europol, CBI, ED, SEBI, Sebi, BJP, FIR, ITR, FBR, FIA,
   NAB, EFCC, ICPC, EOCO, MACC, ICAC, KPK, NABU, ASIC, ATO, ACCC, AUSTRAC, RCMP, CRA, FINTRAC,
   sandiganbayan, anti graft, digital arrest, FTSE, ASX, TSX, garda, gardai, NDP, province,
-  provincial, leaseholder, negative gearing`;
+  provincial, leaseholder, negative gearing, offence`;
 
 /** Companies with little business in the US. */
 const COMPANY = `sainsbury, tesco, morrisons, asda, lloyds, natwest, BT, vodafone, thames water,
@@ -79,3 +82,6 @@ export const SANCTIONED_COUNTRY = `russia*, moscow, kremlin, putin, iran, irania
 /** A crypto case with victims worldwide, wherever the suspect or the exchange is. */
 export const GLOBAL_CRYPTO_CASE = `hacker, crypto|exchange hack, heist, exploit, biggest, global,
   north|n korea*, lazarus`;
+
+/** In a rates story, a war abroad is a cause of price changes and not the story's location. */
+export const FOREIGN_WAR = `<name> war|conflict`;

@@ -23,20 +23,25 @@ const STOCK_NOTICE = `<number> shares, <number> ordinary|common shares,
   acquires|purchases|buys|sells shares of|in,
   stake|position|holding raised|lowered|boosted|trimmed|lifted|increased|decreased|reduced|cut by,
   raises|lowers|boosts|trims|lifts|grows|increases|decreases|reduces|lessens position|holding,
-  has|holds|takes <amount> stake|position|holding, short interest,
-  insider buying|selling|buys|sells, sells|sold|buys|purchases|acquires <amount> in|of stock|shares,
-  consensus|average rating|recommendation, form 4|8|144, 13F, 10b5,
-  insider trading activity|policy|window|alert, options chain, stock price news`;
+  has|holds|takes|acquires|buys|purchases <amount> position|holding, has|holds|takes <amount> stake,
+  short interest, insider buying|selling|buys|sells,
+  sells|sold|buys|purchases|acquires <amount> in|of stock|shares,
+  consensus|average rating|recommendation, form 4|8|83|85|144, 13F, 10b5,
+  insider trading activity|policy|window|alert, options chain, head to head,
+  financial|critical comparison|contrast|survey, declares dividend|monthly|quarterly,
+  52 week high|low, trading up|down <percent>, moving average,
+  reports first|second|third|fourth quarter`;
 
 const MARKET_RESEARCH = `CAGR, market size, market research|forecast|analysis|outlook report,
-  market worth <amount>|USD, market to reach|hit|surpass|exceed <amount>|USD,
-  market projected|expected|poised|set|forecast to reach|grow|witness,
-  market share trends|growth|analysis, market is booming|thriving, forecast to <number>,
-  industry analysis, market report <number>`;
+  market worth <amount>|USD, market to reach|hit|surpass|exceed <amount>|USD, market valued at,
+  market growing at, market to witness, market set|poised for explosive|rapid|strong|growth,
+  market <number> <number>, market projected|expected|poised|set|forecast to reach|grow|witness,
+  market is booming|thriving, forecast to <number>, industry analysis, market report <number>`;
 
 const ADVERTISEMENT = `sponsored content|post, promo|bonus|coupon|referral code, presale,
   scam or legit, legit or scam, legit or a scam, recovery service|expert|company, online casino,
-  <percent> off, <amount> off`;
+  <percent> off, <amount> off, new|next|best|top crypto coin|token|to|under,
+  phase <number> sells|nears, hire a hacker, crypto|bitcoin recovery`;
 
 const PRODUCT_LAUNCH = `launches, unveils, debuts, introduces, expands, brings, partners with,
   integrates`;
@@ -63,10 +68,10 @@ export const PROMOTION_RULES: KeywordRuleSet = {
     { required: [LAW_FIRM, `${SHAREHOLDER}, securities`, `${APPEAL}, ${SHAREHOLDER_CASE}`] },
     { required: [SHAREHOLDER, APPEAL, SHAREHOLDER_CASE] },
     { required: [SHAREHOLDER, 'contact, securities law violation, class period'] },
-    { required: ['lost money', 'class action, join'] },
+    { required: ['lost|lose money', 'class action, join, securities'] },
     { required: [STOCK_NOTICE], excluded: [PROSECUTION] },
     { required: [MARKET_RESEARCH] },
-    { required: [ADVERTISEMENT], excluded: [ENFORCEMENT] },
+    { required: [ADVERTISEMENT], excluded: [ENFORCEMENT, 'recovery scam'] },
     {
       required: [PRODUCT_LAUNCH, COMPLIANCE_PRODUCT],
       excluded: [OFFICIAL_ACTION, '<millions>, acqui*'],

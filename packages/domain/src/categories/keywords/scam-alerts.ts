@@ -43,7 +43,7 @@ const SECURITY_RESEARCH = `malware, ransomware, backdoor, trojan, RAT, APT, botn
   phishing resistant|simulation, spear phishing, linked hacker|group, launches, unveils`;
 
 const ENTERTAINMENT = `movie, film, documentary, docuseries, drama, thriller, episode, video game,
-  GTA`;
+  GTA, musical, horoscope`;
 
 const SCAM_PRETEXT = `impersonation, jury duty, romance, grandparent, sweepstakes, tech support`;
 

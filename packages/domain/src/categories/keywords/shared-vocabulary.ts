@@ -55,7 +55,7 @@ export const STOCK_ADVICE = `stock|stocks|share|ETF|ETFs|crypto|coin to buy|watc
   time|reason to buy|sell, should you|investors|i buy|sell|invest, a|better|strong buy, buy the dip,
   buy now|rating|or, price target|prediction, stock forecast, undervalued, overvalued, fair value,
   dividend|growth stock, zacks, worth buying, bull|bear case, jim cramer, stock rating, downgrade,
-  reiterate, bulls, buy hold, keep buying, stock market today`;
+  reiterate, bulls, hold or sell, keep buying, stock market today`;
 
 export const STOCK_REPORT = `stock|shares rise|jump|surge|soar|gain|climb|edge,
   stock|shares fall|drop|dip|slip|slide|sink|tumble, stock trader, EPS,
@@ -63,3 +63,7 @@ export const STOCK_REPORT = `stock|shares rise|jump|surge|soar|gain|climb|edge,
   quarterly|Q1|Q2|Q3|Q4 earnings|profit|results`;
 
 export const PARTY_POLITICS = `trump, republican, GOP, democrat`;
+
+/** Theft from a clinic or an agency that is not theft of its money. */
+export const DATA_OR_DRUG_THEFT = `data, breach, hack, hacker, cyberattack, ransomware, records,
+  security number|card, steal*|stole|stolen drug|medication|pill|narcotic|opioid|fentanyl`;

@@ -20,13 +20,13 @@ const LAWMAKING = `bill, law, legislat*, lawmaker, congress, senate, house, gove
 
 const IRS_RULE = `rule, regulation, guidance, limit, bracket, deadline, deduction, credit, relief,
   threshold, form, filing, filer, taxpayer, penalty, penalties, mileage, withholding, adjustment,
-  extension, extend*, change, propos*, finaliz*, announc*, remind*, 401, IRA, IRAs, roth, HSA,
+  extension, extend*, change, propos*, finaliz*, announc*, remind*, 401k, IRA, IRAs, roth, HSA,
   retirement, account, payment, bill, tips, overtime`;
 
 const UNRELATED_CONTEXT = `tariff, luxury tax, leak*, layoff, furlough*, workforce, staffing,
   nominee, nomination, IRS chief|commissioner|CEO|agent|officer|lawsuit|settlement|whistleblower,
   ICE, powerball, mega millions, jackpot, pre tax, after taxes, profit after|before tax, accused,
-  arrest*, charged, approval rating, hidden tax, trump tax on`;
+  arrest*, charged, approval rating, hidden tax, trump tax on, tax revenue|collection`;
 
 const TAX_TYPE = `property|income|sales|state|federal|business|hotel|crypto|home tax, tax on,
   taxing, to tax`;
@@ -37,7 +37,8 @@ const LEGISLATURE = `lawmaker, legislat*, congress, senate, GOP, republican, dem
 /** Thousands of towns and districts set a rate every year; the feed covers federal and state tax. */
 const LOCAL_GOVERNMENT = `school board|district|budget, township, borough, village, selectmen,
   select board, town|county council|board|budget, county commission*|supervisors, millage,
-  mill rate|levy, tax levy`;
+  mill rate|levy, tax levy, council approves|adopts|passes|votes|considers|sets, commissioners,
+  trustees`;
 
 export const TAX_CHANGES_RULES: KeywordRuleSet = {
   rules: [
@@ -46,7 +47,7 @@ export const TAX_CHANGES_RULES: KeywordRuleSet = {
     { required: ['IRS, internal revenue service', IRS_RULE] },
     { required: ['tax', LEGISLATURE], excluded: ['tax dollar|return|record'] },
     { required: ['tax bill', LAWMAKING], excluded: ['<amount> tax bill'] },
-    { required: ['401 k, IRA, roth, HSA, FSA', 'limit, contribution cap|rule, catch up'] },
+    { required: ['401k, 403b, IRA, roth, HSA, FSA', 'limit, contribution cap|rule, catch up'] },
   ],
   excluded: [UNRELATED_CONTEXT, LOCAL_GOVERNMENT],
 };

@@ -6,8 +6,8 @@ const TECHNOLOGY = `AI, artificial intelligence, agentic, LLM, startup, start up
   software, saas, cloud, cyber, cybersecurity, fintech, insurtech, edtech, healthtech, chip,
   chipmaker, semiconductor, robot*, humanoid, quantum, autonomous, self driving, app, analytics,
   neocloud, openai, anthropic, xai, spacex, databricks, perplexity, mistral, deepseek, coreweave,
-  cerebras, stripe, waymo, anduril, nvidia, figma, canva, klarna, revolut, discord, neuralink,
-  tiktok, bytedance`;
+  cerebras, stripe, waymo, anduril, nvidia, figma, canva, klarna, revolut, neuralink, tiktok,
+  bytedance`;
 
 /** Too broad for an acquisition, but typical of a company that raises venture capital. */
 const PRODUCT = `platform, security, data, digital, automat*, agent, technology, technologies, labs,

@@ -26,7 +26,7 @@ const GOVERNMENT = `FBI, DOJ, IRS, FTC, CFPB, CFTC, FCC, FDIC, FINRA, OFAC, finc
 
 const LEGAL_OR_FINANCIAL_TERM = `federal prison|jury|indictment|charges|judge, grand jury, sheriff,
   district attorney, wire fraud, false claims act,
-  national|nationals sentenced|indicted|plead*|extradited, obamacare, PCE, COLA, HELOC, 401 k`;
+  national|nationals sentenced|indicted|plead*|extradited, obamacare, PCE, COLA, HELOC, 401k`;
 
 const OFFICIAL = `trump, biden, vance, rubio, bessent, lutnick, bondi, kash patel, powell, warsh,
   newsom, desantis, hochul, walz, mamdani, schumer, thune`;

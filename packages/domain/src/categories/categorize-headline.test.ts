@@ -1,0 +1,160 @@
+import { describe, expect, test } from 'vitest';
+
+import { categorizeHeadline } from './categorize-headline';
+import { CATEGORY_KEYS, type CategoryKey } from './category';
+
+const HOSTNAME = 'ledger.example';
+
+const HEADLINES_BY_CATEGORY: Record<CategoryKey, string[]> = {
+  tax_customs: [
+    'Dayton preparer sentenced in $2 million tax fraud',
+    'Roofer hid $3M in receipts from the IRS, prosecutors say',
+    'Importer to pay $12 million for evading duties on plywood',
+    'Court bars Tulsa woman from preparing tax returns',
+    'Bakery owner failed to remit payroll taxes',
+  ],
+  healthcare: [
+    'Acme settles Medicare fraud allegations for $40M',
+    'Lab owner gets 15 years in $46M genetic testing scheme',
+    'Drugmaker to pay $60M to resolve kickback allegations',
+    'Dentist billed Medicaid for work never done, AG says',
+  ],
+  benefits: [
+    'Grocer convicted of trafficking $2M in SNAP benefits',
+    'Caterer spent PPP loan on a yacht, prosecutors allege',
+    'Watchdog warns of billions lost to unemployment fraud',
+    'Day care operator charged with fraud',
+  ],
+  investment_ponzi: [
+    'Pastor accused of running Ponzi scheme',
+    'Former Acme CFO charged with inflating revenue',
+    'Financial adviser sentenced for stealing from clients',
+    'SEC charges Acme over hidden fees',
+  ],
+  crypto: [
+    'DeFi lender loses $120M in exploit',
+    'Agents seize $25M in crypto linked to investment scams',
+    'Developer admits NFT rug pull',
+  ],
+  laundering_sanctions: [
+    'Acme Bank to pay $300M over anti-money-laundering failures',
+    'Treasury targets Iranian shipping network',
+    'Senate advances Russia sanctions package',
+    'Acme fined $12 million for violating sanctions',
+  ],
+  bribery: [
+    'Acme fined for bribery',
+    'Contractors plead guilty to rigging bids',
+    'Church bookkeeper stole $600K, police say',
+    'Former speaker sentenced in corruption case',
+  ],
+  scam_alerts: [
+    'FTC warns of Medicare fraud calls',
+    'How to spot a crypto scam',
+    'Callers posing as deputies demand payment',
+    'Police find skimmers at three gas stations',
+    'Courier admits defrauding elderly couple',
+  ],
+  tax_changes: [
+    'IRS raises 401(k) limit',
+    'Ohio moves to flat income tax',
+    'Senate passes larger child tax credit',
+  ],
+  rates: [
+    'Fed holds rates steady',
+    'Mortgage rates fall for a third week',
+    'Consumer prices rose 0.3% in June',
+    'Social Security checks will rise 2.8% next year',
+  ],
+  refunds: [
+    'AT&T to pay $9M in refunds',
+    'Acme data breach settlement: who qualifies',
+    'Acme ordered to repay customers $20 million',
+    'State rebate checks go out Monday',
+  ],
+  mna: [
+    'Acme Holdings acquires Northwind Logistics',
+    'Acme to buy Globex for $2.4 billion',
+    'District judge blocks Acme-Globex merger',
+    'Northwind agrees to takeover by Acme',
+    'Northwind rejects $900M bid',
+  ],
+  tech_ai: [
+    'Acme raises $5M in Series C funding',
+    'C++ startup raises $5M',
+    'Chipmaker Acme files for IPO',
+  ],
+  celebrity_homes: [
+    'Singer Lists Malibu Mansion for $25 Million',
+    'Actress Odile Marsh buys a 1920s home',
+    'Tamsin Vale sells Aspen ranch for $17M',
+    "Marlo Quill's former home hits the market",
+  ],
+};
+
+describe.each(CATEGORY_KEYS)('%s', (category) => {
+  test.each(HEADLINES_BY_CATEGORY[category])('includes "%s"', (headline) => {
+    expect(categorizeHeadline(headline, HOSTNAME)).toMatchObject({ category });
+  });
+});
+
+test.each([
+  ['Doctor admits Medicare fraud and tax evasion', 'tax_customs'],
+  ['Trader charged in crypto Ponzi scheme', 'investment_ponzi'],
+  ['Mayor charged with bribery and money laundering', 'laundering_sanctions'],
+  ['Acme to acquire AI startup Globex', 'tech_ai'],
+])('resolves "%s" by priority to %s', (headline, category) => {
+  expect(categorizeHeadline(headline, HOSTNAME)).toMatchObject({ category });
+});
+
+test.each([
+  ['Acme CFO Admits Tax-Evasion Plot', ['Tax-Evasion']],
+  ['Acme settles Medicare fraud claims', ['Medicare fraud']],
+  ['Fraud ring drained Medicaid', ['Fraud', 'Medicaid']],
+  ['Acme adds SNAP, fraud checks', ['SNAP', 'fraud']],
+  ['Acme accused of Medicare ‘fraud’', ['Medicare', 'fraud']],
+])('reports the keywords of "%s" as written, in order', (headline, matchedKeywords) => {
+  expect(categorizeHeadline(headline, HOSTNAME)).toMatchObject({ matchedKeywords });
+});
+
+test.each([
+  'Cold snap closes schools',
+  'League sanctions coach',
+  'Graduation rates rise',
+  'First snow falls',
+  'Judge sanctions US attorney over late filing',
+  'Senator calls budget a scam',
+  'Candidate says Social Security is a Ponzi scheme',
+  'Rival calls governor corrupt',
+  'Doctor debunks false claims about vaccines',
+  'Patient data stolen in health care hack, FBI says',
+  'Animal welfare group accused of fraud',
+  'New drug extends survival in relapsed AML',
+  'Phishing kit delivers malware to users',
+  'Stocks slide as Fed weighs rate cut',
+  'Residents Fed Up With Water Rates',
+  'School board approves property tax increase',
+  'Actor pays $3 million divorce settlement',
+  'Otters to acquire pitcher in trade',
+  'Zoo acquires two red pandas',
+  'Astronomers observe black hole merger',
+  'Students raise $5,000 for robotics team',
+  'Three-bedroom home sells in Dayton for $1.2 million',
+])('drops "%s" as off-topic', (headline) => {
+  expect(categorizeHeadline(headline, HOSTNAME)).toMatchObject({ reason: 'off_topic' });
+});
+
+test.each([
+  'Law Firm Reminds Acme Investors of Securities Fraud Deadline',
+  'Acme Investors Have Opportunity to Lead Securities Fraud Lawsuit',
+  'SHAREHOLDER ALERT: Is the Acme Merger Fair?',
+  'Acme Capital Acquires 4,210 Shares of Northwind',
+  'Acme Advisors Acquires New Stake in Northwind',
+  'Northwind $NWND Stock Acquired by Acme Wealth LLC',
+  'Healthcare Fraud Detection Market to Reach $9 Billion by 2032',
+  'Acme launches AML transaction monitoring platform',
+  'Acme Crypto Trader: Scam or Legit?',
+  'Trial Attorney (Health Care Fraud)',
+])('drops "%s" as promotional', (headline) => {
+  expect(categorizeHeadline(headline, HOSTNAME)).toMatchObject({ reason: 'promotional' });
+});
