@@ -10,6 +10,7 @@ test.each([
   [`${ARTICLE_URL}?utm_source=mail&fbclid=1&.tsrc=rss`, ARTICLE_URL],
   [`${ARTICLE_URL}?UTM_Medium=mail&amp;id=7&page=2`, `${ARTICLE_URL}?id=7&page=2`],
   [' HTTPS://News.Example/Story\n', ARTICLE_URL],
+  ['https://news.example/#/story/7', 'https://news.example/#/story/7'],
   ['https://news.example', 'https://news.example/'],
   ['https://news.example/a b/ñ%20', 'https://news.example/a%20b/%C3%B1%20'],
   ['http://127.0.0.1:4000/story', 'http://127.0.0.1:4000/story'],

@@ -29,6 +29,8 @@ const HEADLINES_BY_CATEGORY: Record<CategoryKey, string[]> = {
     'Pastor accused of running Ponzi scheme',
     'Former Acme CFO charged with inflating revenue',
     'Financial adviser sentenced for stealing from clients',
+    'FBI urges investors to come forward in Ponzi investigation',
+    'Law firm partner indicted after securities fraud investigation',
     'SEC charges Acme over hidden fees',
   ],
   crypto: [

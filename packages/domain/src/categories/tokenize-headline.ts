@@ -24,10 +24,11 @@ export interface HeadlineToken {
 
 const NUMBER = String.raw`\d+(?:[.,]\d+)*`;
 const CURRENCY_SYMBOL = String.raw`(?:[A-Z]{0,3}\$|[£€₹₦¥₱₩]|Rs\.?|RM|Rp|Tk|K?Shs?|AED|GH[S₵¢]) ?`;
-const AMOUNT = String.raw`${CURRENCY_SYMBOL}${NUMBER}(?:[ -](?:[MmBb]|[Tt][Rr])(?:illion|ILLION|l?n)\b|[A-Za-z]*)`;
+const UNIT = String.raw`(?:[ -](?:[MmBb]|[Tt][Rr])(?:illion|ILLION|l?n)\b|[A-Za-z]*)`;
+const AMOUNT = CURRENCY_SYMBOL + NUMBER + UNIT;
 const NUMERAL = String.raw`${NUMBER}(?:%|\([A-Za-z]\)|[A-Za-z\d]*)`;
 const ABBREVIATION = String.raw`(?:[A-Za-z]\.)+[A-Za-z]\b\.?`;
-const WORD = String.raw`[A-Za-z\u00c0-\u024f][A-Za-z\d\u00c0-\u024f\u0300-\u036f]*(?:&[A-Z]\b)?`;
+const WORD = String.raw`[A-Za-z\u00c0-\u024f][\u0300-\u036fA-Za-z\d\u00c0-\u024f]*(?:&[A-Z]\b)?`;
 const POSSESSIVE_SUFFIX = String.raw`['\u2019][Ss]\b`;
 /** A token that matches no keyword, so that no phrase spans two clauses. */
 const CLAUSE_SEPARATOR = '[,;:?!]';

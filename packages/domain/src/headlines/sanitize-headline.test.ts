@@ -39,13 +39,22 @@ test('removes an outlet name that contains a separator', () => {
   expect(sanitizeHeadline(title, outlet)).toBe(`${HEADLINE} - again`);
 });
 
+test('removes a trailing label when the outlet name is unknown', () => {
+  const outlet = { outletName: 'ebn.example', hostname: 'ebn.example' };
+  expect(sanitizeHeadline(`${HEADLINE} | Example Business News`, outlet)).toBe(HEADLINE);
+});
+
+test('keeps a short headline between a prefix and the outlet name', () => {
+  expect(sanitizeHeadline('Exclusive | Acme fined | Example Times', OUTLET)).toBe('Acme fined');
+});
+
 test.each([' - Example Times', 'Example Times'])('returns nothing for the title "%s"', (title) => {
   expect(sanitizeHeadline(title, OUTLET)).toBe('');
 });
 
 test('removes the spaces that the aggregator puts around punctuation', () => {
-  const title = 'Acme , Globex fined $3 . 5 million and $250 , 000 on May 5 , 2026';
-  const expected = 'Acme, Globex fined $3.5 million and $250,000 on May 5, 2026';
+  const title = 'U . S . fines Acme , Globex $3 . 5 million and $250 , 000 on May 5 , 2026';
+  const expected = 'U.S. fines Acme, Globex $3.5 million and $250,000 on May 5, 2026';
   expect(sanitizeHeadline(title, OUTLET)).toBe(expected);
 });
 

@@ -8,8 +8,12 @@ export interface OutletIdentity {
 
 const SEPARATOR = /((?:^| )(?:[-|\u2013\u2014\u2022\u00b7\u00bb]|--|::) )/;
 
-/** Local papers put a section before their name: "Headline | Local News | example.com". */
-const SECTION_NAME = / \|(?: [^ |]+){1,3}$/;
+/** A short label after a longer headline, such as the section in "… | Local News". */
+const TRAILING_LABEL = /(?<=[^|]{20}) \|(?: [^ |]+){1,3}$/;
+
+export function hasOutletName({ outletName, hostname }: OutletIdentity): boolean {
+  return outletName !== '' && outletName !== hostname;
+}
 
 /** Reduces "The Example Times", " - example-times" and "ExampleTimes" to one comparable key. */
 function getNameKey(name: string): string {
@@ -37,8 +41,9 @@ export function stripOutletName(title: string, outlet: OutletIdentity): string {
     const candidateNames = new Set([parts[index] ?? '', parts.slice(index).join('')]);
     if ([...candidateNames].some((name) => outletKeys.includes(getNameKey(name)))) {
       const headline = parts.slice(0, index - 1).join('');
-      return parts[index - 1] === ' | ' ? headline.replace(SECTION_NAME, '') : headline;
+      return parts[index - 1] === ' | ' ? headline.replace(TRAILING_LABEL, '') : headline;
     }
   }
-  return outletKeys.includes(getNameKey(parts[0] ?? '')) ? parts.slice(2).join('') : title;
+  if (outletKeys.includes(getNameKey(parts[0] ?? ''))) return parts.slice(2).join('');
+  return hasOutletName(outlet) ? title : title.replace(TRAILING_LABEL, '');
 }

@@ -65,9 +65,15 @@ const OFFICIAL_ACTION = `SEC, FINRA, CFTC, FTC, DOJ, FBI, IRS, fincen, treasury,
 export const PROMOTION_RULES: KeywordRuleSet = {
   rules: [
     { required: [LAW_FIRM_SOLICITATION], excluded: [OFFICIAL_ACTION] },
-    { required: [LAW_FIRM, `${SHAREHOLDER}, securities`, `${APPEAL}, ${SHAREHOLDER_CASE}`] },
-    { required: [SHAREHOLDER, APPEAL, SHAREHOLDER_CASE] },
-    { required: [SHAREHOLDER, 'contact, securities law violation, class period'] },
+    {
+      required: [LAW_FIRM, `${SHAREHOLDER}, securities`, `${APPEAL}, ${SHAREHOLDER_CASE}`],
+      excluded: [PROSECUTION],
+    },
+    { required: [SHAREHOLDER, APPEAL, SHAREHOLDER_CASE], excluded: [OFFICIAL_ACTION] },
+    {
+      required: [SHAREHOLDER, 'contact, securities law violation, class period'],
+      excluded: [OFFICIAL_ACTION],
+    },
     { required: ['lost|lose money', 'class action, join, securities'] },
     { required: [STOCK_NOTICE], excluded: [PROSECUTION] },
     { required: [MARKET_RESEARCH] },

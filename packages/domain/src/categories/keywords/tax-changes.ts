@@ -34,7 +34,7 @@ const TAX_TYPE = `property|income|sales|state|federal|business|hotel|crypto|home
 const LEGISLATURE = `lawmaker, legislat*, congress, senate, GOP, republican, democrat, ballot,
   propos*, repeal*, enact*, veto*, treasury, signs law|bill|order, social security`;
 
-/** Thousands of towns and districts set a rate every year; the feed covers federal and state tax. */
+/** Every town and district sets a yearly rate; the feed covers only federal and state tax. */
 const LOCAL_GOVERNMENT = `school board|district|budget, township, borough, village, selectmen,
   select board, town|county council|board|budget, county commission*|supervisors, millage,
   mill rate|levy, tax levy, council approves|adopts|passes|votes|considers|sets, commissioners,

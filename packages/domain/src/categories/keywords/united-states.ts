@@ -24,7 +24,7 @@ const GOVERNMENT = `FBI, DOJ, IRS, FTC, CFPB, CFTC, FCC, FDIC, FINRA, OFAC, finc
   federal trade|communications commission,
   treasury warns|targets|fines|secretary|designates|blacklists, sanctions bill, bill to sanction`;
 
-const LEGAL_OR_FINANCIAL_TERM = `federal prison|jury|indictment|charges|judge, grand jury, sheriff,
+const TERMINOLOGY = `federal prison|jury|indictment|charges|judge, grand jury, sheriff,
   district attorney, wire fraud, false claims act,
   national|nationals sentenced|indicted|plead*|extradited, obamacare, PCE, COLA, HELOC, 401k`;
 
@@ -32,9 +32,7 @@ const OFFICIAL = `trump, biden, vance, rubio, bessent, lutnick, bondi, kash pate
   newsom, desantis, hochul, walz, mamdani, schumer, thune`;
 
 /** Names that make a story relevant to US readers even when it also names another country. */
-export const US_PARTY = [COUNTRY, STATE, CITY, GOVERNMENT, LEGAL_OR_FINANCIAL_TERM, OFFICIAL].join(
-  ',',
-);
+export const US_PARTY = [COUNTRY, STATE, CITY, GOVERNMENT, TERMINOLOGY, OFFICIAL].join(',');
 
 export const US_COMPANY = `apple, iphone, amazon, google, alphabet, microsoft, meta, nvidia, tesla,
   musk, spacex, xai, openai, anthropic, intel, AMD, qualcomm, broadcom, micron, oracle, IBM, cisco,
