@@ -126,6 +126,21 @@ describe('GET /feed', () => {
     expect(await response.text()).toBe('');
   });
 
+  test.each([{ 'accept-encoding': 'br' }, { 'if-none-match': '*' }])(
+    'gives the same response to %o from the fast path and from the route',
+    async (headers) => {
+      const { server } = await createFeedServer();
+      const url = await server.listen({ host: '127.0.0.1', port: 0 });
+      async function fetchResponse(extraHeaders) {
+        const response = await fetch(`${url}/feed`, { headers: { ...headers, ...extraHeaders } });
+        const stableHeaders = [...response.headers].filter(([name]) => name !== 'date');
+        return [response.status, stableHeaders, await response.text()];
+      }
+
+      expect(await fetchResponse({})).toEqual(await fetchResponse({ origin: url }));
+    },
+  );
+
   test('sends no query to PostgreSQL', async () => {
     const { server, queries } = await createFeedServer();
 

@@ -99,13 +99,15 @@ describe('CORS', () => {
     expect(response.headers).not.toHaveProperty('access-control-allow-origin');
   });
 
-  test('the development entry allows the methods and headers of device requests', async () => {
+  test('the development entry allows cross-origin feed and device requests', async () => {
     const { startProcess } = await createFixture();
     const server = await startProcess({}, 'dev/server.ts');
 
-    const response = await fetch(`${server.url}/device`, PREFLIGHT_REQUEST);
+    const feedResponse = await fetch(`${server.url}/feed`, { headers: PREFLIGHT_REQUEST.headers });
+    const preflightResponse = await fetch(`${server.url}/device`, PREFLIGHT_REQUEST);
 
-    expect(Object.fromEntries(response.headers)).toMatchObject({
+    expect(feedResponse.headers.get('access-control-allow-origin')).toBe('*');
+    expect(Object.fromEntries(preflightResponse.headers)).toMatchObject({
       'access-control-allow-origin': '*',
       'access-control-allow-methods': 'GET, HEAD, PUT, DELETE',
       'access-control-allow-headers': 'authorization',

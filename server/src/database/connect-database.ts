@@ -9,9 +9,6 @@ export const EXAMPLE_DATABASE_URL = 'postgres://USER:PASSWORD@localhost:5432/DAT
 const CONNECTION_TIMEOUT_MS = 5_000;
 const QUERY_TIMEOUT_MS = 30_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
-/** PostgreSQL releases the locks of an unreachable instance after one minute, not two hours. */
-const SERVER_KEEP_ALIVE_SETTINGS =
-  'set tcp_keepalives_idle = 30; set tcp_keepalives_interval = 10; set tcp_keepalives_count = 3';
 
 /**
  * An 'error' event without a listener terminates the process. The pool discards the failed
@@ -32,7 +29,6 @@ function createPool(databaseUrl: string): pg.Pool {
     pipeline: true,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-    onConnect: (client) => client.query(SERVER_KEEP_ALIVE_SETTINGS),
     types,
   })
     .on('error', ignoreConnectionError)

@@ -6,8 +6,8 @@ import { isDatabaseUnavailableError } from '../database/unavailable-error';
 const UNAVAILABLE_RETRY_AFTER_SECONDS = 30;
 
 /** Sends the body that all error responses share: `{statusCode, error, message}`. */
-export function sendError(reply: FastifyReply, statusCode: number, message: string): FastifyReply {
-  return reply
+function sendError(reply: FastifyReply, statusCode: number, message: string): void {
+  reply
     .code(statusCode)
     .header('cache-control', 'no-store')
     .send({ statusCode, error: STATUS_CODES[statusCode], message });
@@ -18,14 +18,17 @@ export function handleRequestError(
   error: FastifyError,
   request: FastifyRequest,
   reply: FastifyReply,
-): FastifyReply {
+): void {
   if (error.statusCode !== undefined && error.statusCode < 500) {
-    return sendError(reply, error.statusCode, error.message);
+    sendError(reply, error.statusCode, error.message);
+    return;
   }
   const { method, routeOptions } = request;
   request.log.error({ err: error, method, route: routeOptions.url }, 'request failed');
-  if (!isDatabaseUnavailableError(error)) return sendError(reply, 500, 'unexpected error');
-
-  reply.header('retry-after', UNAVAILABLE_RETRY_AFTER_SECONDS);
-  return sendError(reply, 503, 'database is unavailable');
+  if (isDatabaseUnavailableError(error)) {
+    reply.header('retry-after', UNAVAILABLE_RETRY_AFTER_SECONDS);
+    sendError(reply, 503, 'database is unavailable');
+  } else {
+    sendError(reply, 500, 'unexpected error');
+  }
 }
