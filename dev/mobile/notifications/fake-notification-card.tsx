@@ -4,9 +4,9 @@ import { Card } from '@dollar-docket/mobile/src/ui/card';
 import { IconButton } from '@dollar-docket/mobile/src/ui/icon-button';
 import { SPACING } from '@dollar-docket/mobile/src/ui/theme/tokens';
 import { Touchable } from '@dollar-docket/mobile/src/ui/touchable';
-import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissNotification, tapNotification } from './fake-notification-center';
 
@@ -15,8 +15,9 @@ export function FakeNotificationCard({
 }: {
   notification: LocalNotification;
 }): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { top: insets.top + SPACING.sm }]}>
       <Card style={styles.card}>
         <Touchable
           testID="notification"
@@ -43,7 +44,6 @@ export function FakeNotificationCard({
 const styles = StyleSheet.create({
   container: {
     position: 'absolute',
-    top: Constants.statusBarHeight + SPACING.sm,
     left: SPACING.sm,
     right: SPACING.sm,
     alignItems: 'center',

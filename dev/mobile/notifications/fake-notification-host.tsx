@@ -2,6 +2,7 @@ import { ColorSchemeContext } from '@dollar-docket/mobile/src/ui/theme/theme';
 import { showToast } from '@dollar-docket/mobile/src/ui/toast-store';
 import { Fragment, useEffect, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { FullWindowOverlay } from 'react-native-screens';
 
 import { FakeNotificationCard } from './fake-notification-card';
@@ -51,8 +52,10 @@ export function FakeNotificationHost({
       {(notification ?? answerPrompt) && (
         <ColorSchemeContext value={colorScheme}>
           <Overlay>
-            {notification && <FakeNotificationCard notification={notification} />}
-            {answerPrompt && <FakePermissionPrompt onAnswer={answerPrompt} />}
+            <SafeAreaProvider style={styles.overlay}>
+              {notification && <FakeNotificationCard notification={notification} />}
+              {answerPrompt && <FakePermissionPrompt onAnswer={answerPrompt} />}
+            </SafeAreaProvider>
           </Overlay>
         </ColorSchemeContext>
       )}
@@ -60,4 +63,7 @@ export function FakeNotificationHost({
   );
 }
 
-const styles = StyleSheet.create({ host: { flex: 1 } });
+const styles = StyleSheet.create({
+  host: { flex: 1 },
+  overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
+});

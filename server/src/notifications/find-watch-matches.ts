@@ -1,3 +1,4 @@
+import { groupBy } from '@dollar-docket/domain/collections/group-by';
 import type { StoryText } from '@dollar-docket/domain/stories/folded-story-text';
 import { createWatchMatcher } from '@dollar-docket/domain/watches/match-watch';
 import type { WatchCriteria } from '@dollar-docket/domain/watches/watch';
@@ -12,17 +13,18 @@ export interface TextChange {
   currentTexts: string[];
 }
 
-export interface WatchMatch extends Pick<TextChange, 'storyId' | 'changedAt'> {
+interface WatchMatch extends Pick<TextChange, 'storyId' | 'changedAt'> {
   term: string;
   indexToken: string;
 }
 
 interface IndexedChange extends Pick<TextChange, 'storyId' | 'changedAt'> {
+  token: string;
   scannedStory: StoryText;
   addedStory: StoryText;
 }
 
-export type ChangeIndex = Map<string, IndexedChange[]>;
+type ChangeIndex = Map<string, IndexedChange[]>;
 
 /** Each text fills both fields that a matcher reads, so the result suits either match field. */
 function createStoryText(texts: readonly string[]): StoryText {
@@ -31,22 +33,14 @@ function createStoryText(texts: readonly string[]): StoryText {
 
 /** Maps each token of a text that has not been scanned to the stories that gained it. */
 export function buildChangeIndex(changes: readonly TextChange[]): ChangeIndex {
-  const changeIndex: ChangeIndex = new Map();
-  for (const { storyId, changedAt, scannedTexts, currentTexts } of changes) {
+  const indexedChanges = changes.flatMap(({ storyId, changedAt, scannedTexts, currentTexts }) => {
     const addedTexts = currentTexts.filter((text) => !scannedTexts.includes(text));
-    const indexedChange = {
-      storyId,
-      changedAt,
-      scannedStory: createStoryText(scannedTexts),
-      addedStory: createStoryText(addedTexts),
-    };
-    for (const token of new Set(addedTexts.flatMap(listIndexTokens))) {
-      const tokenChanges = changeIndex.get(token) ?? [];
-      tokenChanges.push(indexedChange);
-      changeIndex.set(token, tokenChanges);
-    }
-  }
-  return changeIndex;
+    const scannedStory = createStoryText(scannedTexts);
+    const addedStory = createStoryText(addedTexts);
+    const tokens = [...new Set(addedTexts.flatMap(listIndexTokens))];
+    return tokens.map((token) => ({ token, storyId, changedAt, scannedStory, addedStory }));
+  });
+  return groupBy(indexedChanges, (change) => change.token);
 }
 
 /** Returns the stories that match `criteria` for the first time, so no story matches twice. */

@@ -50,7 +50,10 @@ export function NotificationSettings(): ReactElement {
 
   return (
     <Section title="Notifications">
-      <PermissionBanner isPermissionNeeded={notifyMode !== 'off' || hasNotifyingWatch} />
+      <PermissionBanner
+        buttonVariant="primary"
+        isPermissionNeeded={notifyMode !== 'off' || hasNotifyingWatch}
+      />
       <RowGroup>
         {modeOptions.map(({ mode, ...rowProps }) => (
           <ChoiceRow
@@ -68,10 +71,10 @@ export function NotificationSettings(): ReactElement {
           message="Your choices are saved, and will apply after the next sync."
         />
       )}
-      <Note text="A silent digest of up to 3 top headlines goes out at 8 AM, 1 PM and 7 PM Eastern. Each watch has its own switch for alerts." />
-      <TimingNote />
       {notifyMode === 'categories' &&
         CATEGORY_GROUP_KEYS.map((group) => <DigestCategoryGroup key={group} group={group} />)}
+      <Note text="A silent digest of up to 3 top headlines goes out at 8&nbsp;AM, 1&nbsp;PM and 7&nbsp;PM Eastern. Each watch has its own switch for alerts." />
+      <TimingNote />
     </Section>
   );
 }

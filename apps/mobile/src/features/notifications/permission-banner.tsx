@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useServices } from '../../services/app-services';
 import { Banner } from '../../ui/banner';
+import type { ButtonProps } from '../../ui/button';
 import {
   openNotificationSettings,
   requestNotificationPermission,
@@ -11,10 +12,12 @@ import {
 interface PermissionBannerProps {
   /** Whether the user has turned on a notification that needs the permission. */
   isPermissionNeeded?: boolean;
+  buttonVariant?: ButtonProps['variant'];
 }
 
 export function PermissionBanner({
   isPermissionNeeded = true,
+  buttonVariant = 'secondary',
 }: PermissionBannerProps): ReactElement | null {
   const services = useServices();
   const permission = usePermissionStore((state) => state.permission);
@@ -27,6 +30,7 @@ export function PermissionBanner({
         message="Notifications for Dollar Docket are turned off in system settings."
         action={{
           label: 'Open system settings',
+          variant: buttonVariant,
           onPress: () => void openNotificationSettings(services),
         }}
       />
@@ -41,6 +45,7 @@ export function PermissionBanner({
         message="Dollar Docket needs your permission to send notifications."
         action={{
           label: 'Allow notifications',
+          variant: buttonVariant,
           onPress: () => void requestNotificationPermission(services),
         }}
       />

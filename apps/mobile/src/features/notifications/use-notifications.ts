@@ -11,8 +11,14 @@ import { listNotifyingWatches } from './subscription';
 import { syncRegistration } from './sync-notifications';
 
 function openNotificationTarget(target: NotificationTarget): void {
-  if (target.screen === 'feed') router.dismissTo('/');
-  else router.push({ pathname: `/${target.screen}/[id]`, params: { id: target.id } });
+  if (target.screen !== 'feed') {
+    router.push({ pathname: `/${target.screen}/[id]`, params: { id: target.id } });
+  } else if (router.canDismiss()) {
+    router.dismissTo('/');
+  } else {
+    // `dismissTo` does not change the tab when no screen covers the tabs.
+    router.navigate('/');
+  }
 }
 
 /** Follows changes of the permission and of the user's choices, and opens tapped notifications. */
