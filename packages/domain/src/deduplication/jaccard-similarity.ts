@@ -1,11 +1,26 @@
-/** Returns the size of the intersection divided by the size of the union, or 0 for two empty sets. */
-export function calculateJaccardSimilarity(
-  leftTokens: ReadonlySet<string>,
-  rightTokens: ReadonlySet<string>,
-): number {
-  let sharedCount = 0;
-  for (const token of leftTokens) {
-    if (rightTokens.has(token)) sharedCount += 1;
-  }
-  return sharedCount === 0 ? 0 : sharedCount / (leftTokens.size + rightTokens.size - sharedCount);
+import { createTokenSet } from './hash-headline';
+
+export const MIN_JACCARD_SIMILARITY = 0.8;
+
+/** Returns the shared tokens of two normalized headlines as a fraction of all their tokens. */
+export function calculateJaccardSimilarity(leftHeadline: string, rightHeadline: string): number {
+  const leftTokens = createTokenSet(leftHeadline);
+  const rightTokens = createTokenSet(rightHeadline);
+  const sharedCount = [...leftTokens].filter((token) => rightTokens.has(token)).length;
+  return sharedCount / (leftTokens.size + rightTokens.size - sharedCount);
+}
+
+/**
+ * Returns how many tokens two sets of these sizes must share to reach `MIN_JACCARD_SIMILARITY`.
+ * Solves `shared / (leftSize + rightSize - shared) >= 4 / 5` in integers, to avoid rounding error.
+ */
+export function calculateMinSharedCount(leftSize: number, rightSize: number): number {
+  return Math.ceil((4 * (leftSize + rightSize)) / 9);
+}
+
+/** Returns every size of a set that can reach `MIN_JACCARD_SIMILARITY` with a set of `size`. */
+export function listComparableSizes(size: number): number[] {
+  const minSize = Math.ceil((4 * size) / 5);
+  const maxSize = Math.floor((5 * size) / 4);
+  return Array.from({ length: maxSize - minSize + 1 }, (_, offset) => minSize + offset);
 }

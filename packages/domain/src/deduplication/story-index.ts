@@ -1,12 +1,15 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Article } from '../articles/article';
-import { normalizeHeadline } from '../headlines/normalize-headline';
 import { STORY_RETENTION_DAYS } from '../stories/story';
-import { calculateJaccardSimilarity } from './jaccard-similarity';
+import { EventIndex } from './event-index';
+import { hashHeadline, type HashedHeadline } from './hash-headline';
+import { createHeadlineProfile, type HeadlineProfile } from './headline-profile';
+import { createEmptyStory, type IndexedArticle, type IndexedStory } from './indexed-story';
+import { NearDuplicateIndex } from './near-duplicate-index';
 
-const MERGE_WINDOW_MS = 48 * millisecondsInHour;
-const MIN_JACCARD_SIMILARITY = 0.8;
+/** Only the first headlines of a story define its event, which bounds both cost and topic drift. */
+const MAX_PROFILE_COUNT = 12;
 
 export interface StoryAssignment {
   storyId: string;
@@ -16,91 +19,132 @@ export interface StoryAssignment {
   article: Article;
 }
 
-interface IndexedStory {
-  id: string;
-  publishedTime: number;
-  members: IndexedArticle[];
-}
-
-interface IndexedArticle {
-  article: Article;
-  tokens: Set<string>;
-  story: IndexedStory;
-}
-
-function tokenizeHeadline(headline: string): Set<string> {
-  return new Set(normalizeHeadline(headline).split(' '));
-}
-
-/** Groups articles into stories, one article at a time. */
+/**
+ * Groups articles into stories, one article at a time. Its state is a function of the current
+ * articles, their story ids and their order, so a restored index behaves like the original.
+ */
 export class StoryIndex {
-  private readonly storiesById = new Map<string, IndexedStory>();
-  private readonly articlesByUrl = new Map<string, IndexedArticle>();
+  readonly #hashText: (text: string) => string;
+  readonly #storiesById = new Map<string, IndexedStory>();
+  readonly #membersByUrl = new Map<string, IndexedArticle>();
+  readonly #nearDuplicates = new NearDuplicateIndex();
+  readonly #events = new EventIndex();
+  #lastSequence = 0;
+  #earliestTime = Infinity;
 
-  constructor(private readonly hashText: (text: string) => string) {}
+  constructor(hashText: (text: string) => string) {
+    this.#hashText = hashText;
+  }
 
+  /** Matches by URL, equal headline, near duplicate and event, in that order, or starts a story. */
   assignArticleToStory(article: Article): StoryAssignment {
-    const existing = this.articlesByUrl.get(article.url);
-    if (!existing) {
-      const storyId = this.findMatchingStory(article)?.id ?? this.createStoryId(article);
-      this.restoreArticle(article, storyId);
-      return { storyId, status: 'added', article };
+    const member = this.#membersByUrl.get(article.url);
+    if (member) return this.#updateMember(member, article);
+
+    const publishedTime = article.publishedAt.getTime();
+    const headline = hashHeadline(article.headline);
+    let story =
+      this.#nearDuplicates.listStoriesWithHeadline(headline, publishedTime)[0] ??
+      this.#nearDuplicates.findSimilarStory(headline, publishedTime);
+    let profile: HeadlineProfile | undefined;
+    if (!story) {
+      profile = createHeadlineProfile(article, headline.normalizedHeadline);
+      story = this.#events.findMatchingStory(profile, publishedTime);
     }
-    const storyId = existing.story.id;
-    if (existing.article.headline === article.headline) {
-      return { storyId, status: 'unchanged', article: existing.article };
-    }
-    const { publishedAt, firstSeenAt } = existing.article;
-    existing.article = { ...article, publishedAt, firstSeenAt };
-    existing.tokens = tokenizeHeadline(article.headline);
-    return { storyId, status: 'corrected', article: existing.article };
+    const storyId = story?.id ?? this.#createStoryId(article, headline.normalizedHeadline);
+    this.#indexHeadline(this.#addMember(article, storyId), headline, profile);
+    return { storyId, status: 'added', article };
   }
 
   /** Adds a stored article to its story. Call it in the original ingestion order. */
   restoreArticle(article: Article, storyId: string): void {
-    const publishedTime = article.publishedAt.getTime();
-    const story = this.storiesById.get(storyId) ?? { id: storyId, publishedTime, members: [] };
-    const member = { article, tokens: tokenizeHeadline(article.headline), story };
-    story.publishedTime = Math.min(story.publishedTime, publishedTime);
-    story.members.push(member);
-    this.storiesById.set(storyId, story);
-    this.articlesByUrl.set(article.url, member);
+    this.#indexHeadline(this.#addMember(article, storyId), hashHeadline(article.headline));
   }
 
   /** Returns the articles of `storyId` in ingestion order, or none for an unknown id. */
   listStoryArticles(storyId: string): Article[] {
-    return this.storiesById.get(storyId)?.members.map((member) => member.article) ?? [];
+    return this.#storiesById.get(storyId)?.members.map((member) => member.article) ?? [];
   }
 
   /** Removes each story published more than 30 days before `now`, with all of its articles. */
   evictExpiredStories(now: Date): void {
     const cutoffTime = now.getTime() - STORY_RETENTION_DAYS * millisecondsInDay;
-    for (const story of this.storiesById.values()) {
-      if (story.publishedTime >= cutoffTime) continue;
-      this.storiesById.delete(story.id);
-      for (const { article } of story.members) this.articlesByUrl.delete(article.url);
-    }
-  }
+    if (this.#earliestTime >= cutoffTime) return;
 
-  private findMatchingStory(article: Article): IndexedStory | undefined {
-    const tokens = tokenizeHeadline(article.headline);
-    for (const { story, tokens: candidateTokens } of this.articlesByUrl.values()) {
-      if (
-        Math.abs(article.publishedAt.getTime() - story.publishedTime) <= MERGE_WINDOW_MS &&
-        calculateJaccardSimilarity(tokens, candidateTokens) >= MIN_JACCARD_SIMILARITY
-      ) {
-        return story;
+    this.#earliestTime = Infinity;
+    for (const story of this.#storiesById.values()) {
+      if (story.earliestTime >= cutoffTime) {
+        this.#earliestTime = Math.min(this.#earliestTime, story.earliestTime);
+        continue;
       }
+      this.#unindexHeadlines(story);
+      this.#storiesById.delete(story.id);
+      for (const { article } of story.members) this.#membersByUrl.delete(article.url);
     }
-    return undefined;
   }
 
-  private createStoryId(article: Article): string {
-    const normalizedHeadline = normalizeHeadline(article.headline);
-    const storyId = this.hashText(normalizedHeadline);
-    if (!this.storiesById.has(storyId)) return storyId;
-    return this.hashText(
-      `${normalizedHeadline}\n${article.publishedAt.toISOString().slice(0, 10)}`,
-    );
+  /** Hashes the headline, and appends the UTC date while another story has that id. */
+  #createStoryId({ publishedAt }: Article, normalizedHeadline: string): string {
+    for (let text = normalizedHeadline; ; text += `\n${publishedAt.toISOString().slice(0, 10)}`) {
+      const storyId = this.#hashText(text);
+      if (!this.#storiesById.has(storyId)) return storyId;
+    }
+  }
+
+  #addMember(article: Article, storyId: string): IndexedArticle {
+    const publishedTime = article.publishedAt.getTime();
+    const story = this.#storiesById.get(storyId) ?? createEmptyStory(storyId);
+    const member = { article, story, sequence: (this.#lastSequence += 1) };
+    story.members.push(member);
+    story.earliestTime = Math.min(story.earliestTime, publishedTime);
+    story.latestTime = Math.max(story.latestTime, publishedTime);
+    this.#earliestTime = Math.min(this.#earliestTime, publishedTime);
+    this.#storiesById.set(storyId, story);
+    this.#membersByUrl.set(article.url, member);
+    return member;
+  }
+
+  #updateMember(member: IndexedArticle, article: Article): StoryAssignment {
+    const { story } = member;
+    if (member.article.headline === article.headline) {
+      return { storyId: story.id, status: 'unchanged', article: member.article };
+    }
+    const { publishedAt, firstSeenAt } = member.article;
+    member.article = { ...article, publishedAt, firstSeenAt };
+    // A correction can change which headlines of the story are distinct and which come first.
+    this.#unindexHeadlines(story);
+    for (const storyMember of story.members) {
+      this.#indexHeadline(storyMember, hashHeadline(storyMember.article.headline));
+    }
+    return { storyId: story.id, status: 'corrected', article: member.article };
+  }
+
+  #indexHeadline(
+    { article, story, sequence }: IndexedArticle,
+    { normalizedHeadline, tokenHashes }: HashedHeadline,
+    knownProfile?: HeadlineProfile,
+  ): void {
+    const publishedTime = article.publishedAt.getTime();
+    const headline = { normalizedHeadline, tokenHashes, story, sequence, publishedTime };
+    if (this.#nearDuplicates.listStoriesWithHeadline(headline, publishedTime).includes(story))
+      return;
+
+    story.headlines.push(headline);
+    this.#nearDuplicates.addHeadline(headline);
+    if (story.profiles.length === MAX_PROFILE_COUNT) return;
+
+    const profile = knownProfile ?? createHeadlineProfile(article, normalizedHeadline);
+    story.profiles.push(profile);
+    this.#events.addHeadline(headline, profile);
+  }
+
+  #unindexHeadlines(story: IndexedStory): void {
+    story.headlines.forEach((headline, index) => {
+      this.#nearDuplicates.removeHeadline(headline);
+      const profile = story.profiles[index];
+      if (profile) this.#events.removeHeadline(headline, profile);
+    });
+    story.headlines = [];
+    story.profiles = [];
   }
 }

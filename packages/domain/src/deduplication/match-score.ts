@@ -1,0 +1,67 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import {
+  calculateEventSimilarity,
+  hasSharedIdentifier,
+  type RarityByKey,
+} from './event-similarity';
+import { hasLegalStage } from './extract-facts';
+import type { HeadlineProfile } from './headline-profile';
+
+export const MIN_MATCH_SCORE = 0.25;
+
+/** An outlet rarely reports one event twice, and words its reports of different cases alike. */
+const SAME_OUTLET_PENALTY = 0.12;
+/** Many criminal cases have the same offense and stage. */
+const UNIDENTIFIED_CASE_PENALTY = 0.08;
+const AGE_PENALTY_PER_DAY = 0.05;
+const NEW_DEVELOPMENT_PENALTY = 0.06;
+/** A preview or explainer shares its subject with the later report of what happened. */
+const EXPLAINER_STORY_PENALTY = 0.04;
+const COVERAGE_BONUS_PER_DOUBLING = 0.04;
+const FIRST_COVERAGE_DURATION_DAYS = 0.8;
+
+function calculatePairPenalty(left: HeadlineProfile, right: HeadlineProfile): number {
+  const isCase = hasLegalStage(left.facts) || hasLegalStage(right.facts);
+  return (
+    (left.outletDomain === right.outletDomain ? SAME_OUTLET_PENALTY : 0) +
+    (isCase && !hasSharedIdentifier(left, right) ? UNIDENTIFIED_CASE_PENALTY : 0)
+  );
+}
+
+/**
+ * While outlets first cover an event, the next headline on its subject is probably about it too.
+ * After that, a headline on a widely covered subject is probably a follow-up: the result is negative.
+ */
+function calculateCoverageBonus(headlineCount: number, ageDays: number): number {
+  const remainingFraction = 1 - ageDays / FIRST_COVERAGE_DURATION_DAYS;
+  return COVERAGE_BONUS_PER_DOUBLING * Math.log2(headlineCount) * remainingFraction;
+}
+
+/**
+ * Returns the similarity of `profile` to the closest of `storyProfiles`, adjusted for context.
+ * `ageMs` is the absolute time between the article's and the story's `publishedAt`.
+ */
+export function calculateMatchScore(
+  profile: HeadlineProfile,
+  storyProfiles: readonly HeadlineProfile[],
+  ageMs: number,
+  rarityByKey: RarityByKey,
+): number {
+  const ageDays = ageMs / millisecondsInDay;
+  const similarities = storyProfiles.map(
+    (other) =>
+      calculateEventSimilarity(profile, other, rarityByKey) - calculatePairPenalty(profile, other),
+  );
+  const hasNewDevelopment = profile.developments.some((development) =>
+    storyProfiles.every((other) => !other.developments.includes(development)),
+  );
+  const isExplainerStory = storyProfiles.every((other) => other.isExplainer);
+  return (
+    Math.max(...similarities) +
+    calculateCoverageBonus(storyProfiles.length, ageDays) -
+    AGE_PENALTY_PER_DAY * ageDays -
+    (hasNewDevelopment ? NEW_DEVELOPMENT_PENALTY : 0) -
+    (isExplainerStory ? EXPLAINER_STORY_PENALTY : 0)
+  );
+}

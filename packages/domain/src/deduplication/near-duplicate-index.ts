@@ -1,0 +1,124 @@
+import type { HashedHeadline } from './hash-headline';
+import {
+  isWithinMergeWindow,
+  MERGE_WINDOW_MS,
+  type IndexedHeadline,
+  type IndexedStory,
+} from './indexed-story';
+import {
+  calculateJaccardSimilarity,
+  calculateMinSharedCount,
+  listComparableSizes,
+  MIN_JACCARD_SIMILARITY,
+} from './jaccard-similarity';
+import { PostingIndex } from './posting-index';
+
+/** The search ends after this many matches, because a story can have thousands of variants. */
+const MAX_MATCH_COUNT = 8;
+const PARTITIONS_PER_PERIOD = 1024;
+
+/** A partition holds the headlines of one 48-hour period that have `tokenCount` distinct tokens. */
+function getPartitionId(publishedTime: number, tokenCount: number): number {
+  return Math.floor(publishedTime / MERGE_WINDOW_MS) * PARTITIONS_PER_PERIOD + tokenCount;
+}
+
+function listAdjacentPartitionIds(publishedTime: number, tokenCount: number): number[] {
+  const partitionId = getPartitionId(publishedTime, tokenCount);
+  return [partitionId - PARTITIONS_PER_PERIOD, partitionId, partitionId + PARTITIONS_PER_PERIOD];
+}
+
+function listPostingKeys({ normalizedHeadline, tokenHashes }: HashedHeadline): (string | number)[] {
+  return [normalizedHeadline, ...tokenHashes];
+}
+
+/** Tests whether `candidate` lacks at most `maxMissingCount` of `tokenHashes`. */
+function hasEnoughTokens(
+  candidate: HashedHeadline,
+  tokenHashes: readonly number[],
+  maxMissingCount: number,
+): boolean {
+  let missingCount = 0;
+  for (const hash of tokenHashes) {
+    if (!candidate.tokenHashes.includes(hash)) missingCount += 1;
+    if (missingCount > maxMissingCount) return false;
+  }
+  return true;
+}
+
+/** Finds equal headlines and those with a Jaccard similarity of at least 0.8, without approximation. */
+export class NearDuplicateIndex {
+  readonly #postings = new PostingIndex<string | number, IndexedHeadline>();
+  readonly #frequencyByTokenHash = new Map<number, number>();
+
+  addHeadline(headline: IndexedHeadline): void {
+    const partitionId = getPartitionId(headline.publishedTime, headline.tokenHashes.length);
+    this.#postings.addEntry(partitionId, listPostingKeys(headline), headline);
+    this.#updateFrequencies(headline, 1);
+  }
+
+  removeHeadline(headline: IndexedHeadline): void {
+    const partitionId = getPartitionId(headline.publishedTime, headline.tokenHashes.length);
+    this.#postings.removeEntry(partitionId, listPostingKeys(headline), headline);
+    this.#updateFrequencies(headline, -1);
+  }
+
+  /** Returns the stories within the merge window that have the same normalized headline. */
+  listStoriesWithHeadline(headline: HashedHeadline, publishedTime: number): IndexedStory[] {
+    return listAdjacentPartitionIds(publishedTime, headline.tokenHashes.length)
+      .flatMap((partitionId) =>
+        this.#postings.getPostings(partitionId, headline.normalizedHeadline),
+      )
+      .map(({ story }) => story)
+      .filter((story) => isWithinMergeWindow(story, publishedTime));
+  }
+
+  /** Returns the story within the merge window that has the most similar near duplicate. */
+  findSimilarStory(headline: HashedHeadline, publishedTime: number): IndexedStory | undefined {
+    const matches: { story: IndexedStory; similarity: number }[] = [];
+    for (const { story, normalizedHeadline } of this.#iterateCandidates(headline, publishedTime)) {
+      if (!isWithinMergeWindow(story, publishedTime)) continue;
+      const similarity = calculateJaccardSimilarity(
+        headline.normalizedHeadline,
+        normalizedHeadline,
+      );
+      if (similarity >= MIN_JACCARD_SIMILARITY) matches.push({ story, similarity });
+      if (matches.length === MAX_MATCH_COUNT) break;
+    }
+    return matches.sort((left, right) => right.similarity - left.similarity)[0]?.story;
+  }
+
+  /**
+   * Yields the headlines that share enough token hashes, by prefix filtering: a headline that may
+   * lack at most two of the tokens has one of any three, so the rarest three are enough to find it.
+   */
+  *#iterateCandidates(
+    { tokenHashes }: HashedHeadline,
+    publishedTime: number,
+  ): Generator<IndexedHeadline> {
+    const hashesByRarity = tokenHashes
+      .map((hash) => ({ hash, frequency: this.#frequencyByTokenHash.get(hash) ?? 0 }))
+      .sort((left, right) => left.frequency - right.frequency)
+      .map(({ hash }) => hash);
+
+    for (const size of listComparableSizes(tokenHashes.length)) {
+      const maxMissingCount =
+        tokenHashes.length - calculateMinSharedCount(tokenHashes.length, size);
+      const prefixHashes = hashesByRarity.slice(0, maxMissingCount + 1);
+      for (const partitionId of listAdjacentPartitionIds(publishedTime, size)) {
+        for (const hash of prefixHashes) {
+          for (const candidate of this.#postings.getPostings(partitionId, hash)) {
+            if (hasEnoughTokens(candidate, hashesByRarity, maxMissingCount)) yield candidate;
+          }
+        }
+      }
+    }
+  }
+
+  #updateFrequencies({ tokenHashes }: HashedHeadline, increment: number): void {
+    for (const hash of tokenHashes) {
+      const frequency = (this.#frequencyByTokenHash.get(hash) ?? 0) + increment;
+      if (frequency === 0) this.#frequencyByTokenHash.delete(hash);
+      else this.#frequencyByTokenHash.set(hash, frequency);
+    }
+  }
+}

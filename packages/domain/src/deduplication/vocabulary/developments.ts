@@ -1,0 +1,20 @@
+/** Patterns for the normalized headline, by the kind of follow-up that they usually report. */
+export const DEVELOPMENTS: [string, RegExp][] = [
+  ['lawsuit', /\b(?:sues?|sued|suing|lawsuits?|challenges?)\b/],
+  [
+    'ruling',
+    /\b(?:judge|court) (?:\S+ )?(?:block|rule|halt|order|reject|approve|allow|uphold|dismiss|strike|denie|pause)/,
+  ],
+  ['appeal', /\bappeals?\b/],
+  ['investigation', /\b(?:probe|investigat|subpoena)/],
+  ['denial', /\b(?:deny|denie[sd]|refutes?|disputes?|insists?)\b/],
+  ['approval', /\b(?:approves?|approval|clears?|allows?)\b/],
+  ['delay', /\b(?:delay|postpon|pause|suspend|halt)/],
+  ['reversal', /\b(?:lift|ease|waive|exempt|reprieve|revers|backtrack)/],
+  ['request', /\b(?:urges?|urging|calls? (?:on|for)|demands?|asks?|letter|press(?:es)?)\b/],
+  ['legislation', /\b(?:bill\b|legislation|lawmaker|senat|congress|parliament)/],
+  ['retaliation', /\b(?:retaliat|countermeasure|counters?\b|shield)/],
+  ['departure', /\b(?:resign|quits?\b|steps? down|fired|ousted|layoff|job cuts)/],
+  ['earnings', /\b(?:earnings|profits?|revenue)\b/],
+  ['poll', /\b(?:polls?|survey)\b/],
+];
