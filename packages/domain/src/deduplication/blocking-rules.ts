@@ -1,15 +1,9 @@
-import { findCloseAmount, type HeadlineProfile } from './headline-profile';
+import { hasCompatibleAmount } from './compare-amounts';
+import { listFactValues } from './extract-facts';
+import type { HeadlineProfile } from './headline-profile';
 import { hasNameSubstitution } from './name-substitution';
 
-/** Reports of one event differ by this much through rounding and revised estimates. */
-const COMPATIBLE_AMOUNT_TOLERANCE = 0.25;
-
-type BlockingRule = (
-  profile: HeadlineProfile,
-  storyProfiles: readonly HeadlineProfile[],
-) => boolean;
-
-/** A funding round has two amounts, the sum raised and the valuation, and a headline may state either. */
+/** A funding round has two amounts, the sum raised and the valuation. A headline may state either. */
 function hasComparableAmounts(left: HeadlineProfile, right: HeadlineProfile): boolean {
   return (
     left.amountsUsd.length > 0 &&
@@ -18,41 +12,41 @@ function hasComparableAmounts(left: HeadlineProfile, right: HeadlineProfile): bo
   );
 }
 
-const hasAmountConflict: BlockingRule = (profile, storyProfiles) =>
-  storyProfiles.some((other) => hasComparableAmounts(profile, other)) &&
-  !storyProfiles.some((other) => findCloseAmount(profile, other, COMPATIBLE_AMOUNT_TOLERANCE));
+function hasAmountConflict(profile: HeadlineProfile, storyProfiles: HeadlineProfile[]): boolean {
+  return (
+    storyProfiles.some((other) => hasComparableAmounts(profile, other)) &&
+    !storyProfiles.some((other) => hasCompatibleAmount(profile.amountsUsd, other.amountsUsd))
+  );
+}
 
-const hasFactConflict: BlockingRule = ({ facts }, storyProfiles) =>
-  facts.some(({ attribute }) => {
-    const storyFacts = storyProfiles
-      .flatMap((other) => other.facts)
-      .filter((fact) => fact.attribute === attribute);
+/** Tests whether both sides state an attribute, such as a state or a legal stage, with no equal value. */
+function hasFactConflict({ facts }: HeadlineProfile, storyProfiles: HeadlineProfile[]): boolean {
+  const storyFacts = storyProfiles.flatMap((other) => other.facts);
+  return facts.some(({ attribute }) => {
+    const storyValues = listFactValues(storyFacts, attribute);
     return (
-      storyFacts.length > 0 &&
-      !storyFacts.some(({ value }) =>
-        facts.some((fact) => fact.attribute === attribute && fact.value === value),
-      )
+      storyValues.length > 0 &&
+      !listFactValues(facts, attribute).some((value) => storyValues.includes(value))
     );
   });
+}
 
-/** A large story has some headline with another subject, so most of them must conflict. */
-const hasNameConflict: BlockingRule = (profile, storyProfiles) => {
-  const namedProfiles = storyProfiles.filter(({ terms }) =>
-    terms.some((term) => term.kind === 'name'),
-  );
+/** A large story always has some headline with another subject, so most of them must conflict. */
+function hasNameConflict(profile: HeadlineProfile, storyProfiles: HeadlineProfile[]): boolean {
+  const namedProfiles = storyProfiles.filter((other) => other.termKinds.includes('name'));
   const conflictCount = namedProfiles.filter((other) => hasNameSubstitution(profile, other)).length;
   return conflictCount > namedProfiles.length / 2;
-};
+}
 
-const BLOCKING_RULES = [hasAmountConflict, hasFactConflict, hasNameConflict];
+const BLOCKING_RULES = [hasAmountConflict, hasNameConflict, hasFactConflict];
 
 /**
  * Tests whether `profile` contradicts a story. Each rule reads all of `storyProfiles`, so a headline
- * without an amount, location or name cannot connect two that conflict.
+ * without an amount, name or location cannot connect two that conflict.
  */
 export function isMergeBlocked(
   profile: HeadlineProfile,
-  storyProfiles: readonly HeadlineProfile[],
+  storyProfiles: HeadlineProfile[],
 ): boolean {
   return BLOCKING_RULES.some((hasConflict) => hasConflict(profile, storyProfiles));
 }

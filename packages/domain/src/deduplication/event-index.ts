@@ -1,32 +1,40 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { isMergeBlocked } from './blocking-rules';
-import { getAmountKey, type HeadlineProfile } from './headline-profile';
+import type { RarityById } from './event-similarity';
+import type { HeadlineProfile } from './headline-profile';
 import { isWithinMergeWindow, type IndexedHeadline, type IndexedStory } from './indexed-story';
 import { calculateMatchScore, MIN_MATCH_SCORE } from './match-score';
-import { PostingIndex } from './posting-index';
+import { PostingIndex, type Partition, type Posting } from './posting-index';
 import { selectTopKeys } from './select-top-keys';
+import { getAmountId } from './term';
 
 /** UTC days relative to the article's. Candidates are read nearest day first. */
 const CANDIDATE_DAY_OFFSETS = [0, -1, 1, -2, 2];
-const STATISTICS_DAY_OFFSETS = [...CANDIDATE_DAY_OFFSETS, -3, -4];
+const STATISTICS_DAY_OFFSETS = [-4, -3, -2, -1, 0, 1, 2];
 /** Added to the size of the window, so that a nearly empty index considers every term rare. */
 const PRIOR_HEADLINE_COUNT = 200;
-const MAX_SCANNED_POSTING_COUNT = 256;
-const MAX_CANDIDATE_COUNT = 6;
+const MAX_SCANNED_POSTING_COUNT = 64;
+const MAX_CANDIDATE_COUNT = 4;
 /** Among matches, favors the larger story, so that two stories about one event do not both grow. */
 const PREFERENCE_PER_DOUBLING = 0.05;
 
-function listPostingKeys({ terms, amountsUsd }: HeadlineProfile): string[] {
-  return [...terms.map((term) => term.text), ...amountsUsd.map(getAmountKey)];
+function listKeys({ termIds, amountsUsd }: HeadlineProfile): number[] {
+  return termIds.concat(amountsUsd.map(getAmountId));
 }
 
-/** Omits the keys of earlier headlines, so the length of a posting list is a number of stories. */
-function listNewPostingKeys({ profiles }: IndexedStory, profile: HeadlineProfile): string[] {
-  const earlierKeys = new Set(
-    profiles.slice(0, profiles.indexOf(profile)).flatMap(listPostingKeys),
-  );
-  return listPostingKeys(profile).filter((key) => !earlierKeys.has(key));
+/** Omits the keys of the story's earlier headlines, so a key has at most one entry per story. */
+function createPosting(
+  headline: IndexedHeadline,
+  profile: HeadlineProfile,
+): Posting<number, IndexedHeadline> {
+  const { profiles } = headline.story;
+  const earlierKeys = profiles.slice(0, profiles.indexOf(profile)).flatMap(listKeys);
+  return {
+    partitionId: getUtcDay(headline.publishedTime),
+    keys: listKeys(profile).filter((key) => !earlierKeys.includes(key)),
+    entry: headline,
+  };
 }
 
 function getUtcDay(time: number): number {
@@ -35,60 +43,65 @@ function getUtcDay(time: number): number {
 
 /** Finds the story that reports the same event as a differently worded headline. */
 export class EventIndex {
-  readonly #postings = new PostingIndex<string, IndexedHeadline>();
+  readonly #postings = new PostingIndex<number, IndexedHeadline>();
 
-  /** `profile` must be in `headline.story.profiles`, here and in `removeHeadline`. */
-  addHeadline(headline: IndexedHeadline, profile: HeadlineProfile): void {
-    const keys = listNewPostingKeys(headline.story, profile);
-    this.#postings.addEntry(getUtcDay(headline.publishedTime), keys, headline);
+  /** Ignores a headline without a profile, as does `removeHeadlines`. */
+  addHeadline(headline: IndexedHeadline): void {
+    if (headline.profile) this.#postings.addPosting(createPosting(headline, headline.profile));
   }
 
-  removeHeadline(headline: IndexedHeadline, profile: HeadlineProfile): void {
-    const keys = listNewPostingKeys(headline.story, profile);
-    this.#postings.removeEntry(getUtcDay(headline.publishedTime), keys, headline);
+  removeHeadlines(headlines: readonly IndexedHeadline[]): void {
+    this.#postings.removePostings(
+      headlines.flatMap((headline) =>
+        headline.profile ? createPosting(headline, headline.profile) : [],
+      ),
+    );
   }
 
   findMatchingStory(profile: HeadlineProfile, publishedTime: number): IndexedStory | undefined {
-    const rarityByKey = this.#calculateRarities(profile, getUtcDay(publishedTime));
-    const matches = this.#listCandidates(rarityByKey, publishedTime).flatMap((story) => {
+    const rarityById = this.#calculateRarities(profile, publishedTime);
+    const rankByStory = new Map<IndexedStory, number>();
+    for (const story of this.#listCandidates(rarityById, publishedTime)) {
       const ageMs = Math.abs(publishedTime - story.earliestTime);
-      const score = calculateMatchScore(profile, story.profiles, ageMs, rarityByKey);
-      if (score < MIN_MATCH_SCORE || isMergeBlocked(profile, story.profiles)) return [];
-      return { story, rank: score + PREFERENCE_PER_DOUBLING * Math.log2(story.profiles.length) };
-    });
-    return matches.sort((left, right) => right.rank - left.rank)[0]?.story;
-  }
-
-  /** Returns the inverse document frequency of each key, scaled to 1 for a key of at most one story. */
-  #calculateRarities(profile: HeadlineProfile, day: number): Map<string, number> {
-    const days = STATISTICS_DAY_OFFSETS.map((offset) => day + offset);
-    const headlineCount = days.reduce(
-      (count, windowDay) => count + this.#postings.countEntries(windowDay),
-      PRIOR_HEADLINE_COUNT,
-    );
-    const rarityByKey = new Map<string, number>();
-    for (const key of listPostingKeys(profile)) {
-      const storyCount = days.reduce(
-        (count, windowDay) => count + this.#postings.getPostings(windowDay, key).length,
-        0,
-      );
-      rarityByKey.set(key, 1 - Math.log(Math.max(1, storyCount)) / Math.log(headlineCount));
+      const score = calculateMatchScore(profile, story.profiles, ageMs, rarityById);
+      if (score < MIN_MATCH_SCORE || isMergeBlocked(profile, story.profiles)) continue;
+      rankByStory.set(story, score + PREFERENCE_PER_DOUBLING * Math.log2(story.profiles.length));
     }
-    return rarityByKey;
+    return selectTopKeys(rankByStory, 1)[0];
   }
 
-  /** Returns the stories with the highest total rarity of shared keys, reading the rarest keys first. */
-  #listCandidates(rarityByKey: Map<string, number>, publishedTime: number): IndexedStory[] {
+  #listDays(publishedTime: number, dayOffsets: number[]): Partition<number, IndexedHeadline>[] {
     const day = getUtcDay(publishedTime);
+    return this.#postings.listPartitions(dayOffsets.map((offset) => day + offset));
+  }
+
+  /** Returns the inverse document frequency of each key, scaled to 1 for a key of one story. */
+  #calculateRarities(profile: HeadlineProfile, publishedTime: number): RarityById {
+    const days = this.#listDays(publishedTime, STATISTICS_DAY_OFFSETS);
+    const headlineCount = days.reduce((sum, day) => sum + day.entryCount, PRIOR_HEADLINE_COUNT);
+    const rarityById = new Map<number, number>();
+    for (const key of listKeys(profile)) {
+      let storyCount = 0;
+      for (const day of days) storyCount += day.entriesByKey.get(key)?.length ?? 0;
+      rarityById.set(key, 1 - Math.log(Math.max(1, storyCount)) / Math.log(headlineCount));
+    }
+    return rarityById;
+  }
+
+  /**
+   * Returns the stories with the highest total rarity of shared keys. It reads the rarest keys
+   * first, and stops at the first list that would exceed `MAX_SCANNED_POSTING_COUNT`.
+   */
+  #listCandidates(rarityById: RarityById, publishedTime: number): IndexedStory[] {
+    const days = this.#listDays(publishedTime, CANDIDATE_DAY_OFFSETS);
     const totalByStory = new Map<IndexedStory, number>();
-    let remainingCount = MAX_SCANNED_POSTING_COUNT;
-    for (const key of selectTopKeys(rarityByKey, rarityByKey.size)) {
-      const rarity = rarityByKey.get(key) ?? 0;
-      for (const offset of CANDIDATE_DAY_OFFSETS) {
-        if (remainingCount === 0) break;
-        const postings = this.#postings.getPostings(day + offset, key).slice(-remainingCount);
-        remainingCount -= postings.length;
-        for (const { story } of postings) {
+    let scannedCount = 0;
+    for (const [key, rarity] of [...rarityById].sort((left, right) => right[1] - left[1])) {
+      for (const day of days) {
+        const headlines = day.entriesByKey.get(key) ?? [];
+        scannedCount += headlines.length;
+        if (scannedCount > MAX_SCANNED_POSTING_COUNT) break;
+        for (const { story } of headlines) {
           if (!isWithinMergeWindow(story, publishedTime)) continue;
           totalByStory.set(story, (totalByStory.get(story) ?? 0) + rarity);
         }

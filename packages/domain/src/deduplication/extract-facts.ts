@@ -1,13 +1,15 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Article } from '../articles/article';
+import { CATEGORIES } from '../categories/category';
 import type { Term } from './term';
-import { ATTRIBUTES, LEGAL_STAGE, type Attribute } from './vocabulary/attributes';
+import { ATTRIBUTES, LEGAL_STAGE } from './vocabulary/attributes';
 
 /** A value that a headline states for an attribute, such as "plea" for "legal stage". */
 export interface Fact {
   attribute: string;
-  value: string;
+  /** For a location, its term id. */
+  value: string | number;
 }
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
@@ -22,9 +24,20 @@ function createFacts(attribute: string, values: string[]): Fact[] {
   return values.map((value) => ({ attribute, value }));
 }
 
-function matchAttribute({ name, values }: Attribute, normalizedHeadline: string): Fact[] {
-  const match = values.find(([, pattern]) => pattern.test(normalizedHeadline));
-  return match ? createFacts(name, [match[0]]) : [];
+function matchAttributes({ category }: Article, normalizedHeadline: string): Fact[] {
+  const facts: Fact[] = [];
+  for (const { name, categories, values } of ATTRIBUTES) {
+    if (categories && !categories.includes(category)) continue;
+    const match = values.find(([, pattern]) => pattern.test(normalizedHeadline));
+    if (match) facts.push({ attribute: name, value: match[0] });
+  }
+  return facts;
+}
+
+/** A crime and a deal are never one event. A settlement or a scam alert can belong to either. */
+function extractCategoryGroups({ category }: Article): string[] {
+  const { group } = CATEGORIES[category];
+  return group === 'your_wallet' ? [] : [group];
 }
 
 /** Returns the date in the headline, or the day that "today" means in a daily rate report. */
@@ -43,16 +56,17 @@ function extractRates({ category, headline }: Article): string[] {
   return (headline.match(PERCENTAGE) ?? []).map((rate) => Number(rate).toFixed(1));
 }
 
+export function listFactValues(facts: readonly Fact[], attribute: string): Fact['value'][] {
+  return facts.filter((fact) => fact.attribute === attribute).map((fact) => fact.value);
+}
+
 export function hasLegalStage(facts: readonly Fact[]): boolean {
   return facts.some((fact) => fact.attribute === LEGAL_STAGE.name);
 }
 
 /** Returns the stages, locations, dates and rates that the headline of `article` states. */
 export function extractFacts(article: Article, normalizedHeadline: string, terms: Term[]): Fact[] {
-  const attributeFacts = ATTRIBUTES.filter(
-    ({ categories }) => categories?.includes(article.category) ?? true,
-  ).flatMap((attribute) => matchAttribute(attribute, normalizedHeadline));
-
+  const attributeFacts = matchAttributes(article, normalizedHeadline);
   // Each participant announces a joint action under the name of its own state.
   const isJointAction = JOINT_ACTION.test(normalizedHeadline) && !hasLegalStage(attributeFacts);
   const locationKinds = isJointAction ? ['country'] : ['country', 'state', 'city'];
@@ -60,7 +74,8 @@ export function extractFacts(article: Article, normalizedHeadline: string, terms
   return attributeFacts.concat(
     terms
       .filter((term) => locationKinds.includes(term.kind))
-      .map((term) => ({ attribute: term.kind, value: term.text })),
+      .map((term) => ({ attribute: term.kind, value: term.id })),
+    createFacts('category group', extractCategoryGroups(article)),
     createFacts('date', extractDates(article, normalizedHeadline)),
     createFacts('rate', extractRates(article)),
   );

@@ -1,22 +1,28 @@
 import { listAmounts } from '../amounts/extract-amount';
 import type { Article } from '../articles/article';
+import type { CategoryKey } from '../categories/category';
 import { extractFacts, type Fact } from './extract-facts';
 import { extractTerms } from './extract-terms';
-import type { Term } from './term';
+import { AMOUNT_WEIGHT, WEIGHT_BY_TERM_KIND, type TermKind } from './term';
 import { DEVELOPMENTS } from './vocabulary/developments';
 
 const EXPLAINER = /\?|^(?:how|what|why)\b|\b(?:here['\u2019]s|what to)\b/i;
-const VALUATION = /\b(?:valuation|valued|values|valuing)\b/;
+const VALUATION = /\bvalu(?:ation|ed|es|ing)\b/;
 
 /** Everything that event matching knows about one headline. */
 export interface HeadlineProfile {
   outletDomain: string;
+  category: CategoryKey;
   /** Distinct terms in headline order, without the dollar amounts. */
-  terms: Term[];
+  termIds: number[];
+  /** The kind of the term at the same index of `termIds`. */
+  termKinds: TermKind[];
+  /** The weight of all terms and of one amount. */
+  totalWeight: number;
   amountsUsd: number[];
   statesValuation: boolean;
   facts: Fact[];
-  developments: string[];
+  development: string | undefined;
   isExplainer: boolean;
 }
 
@@ -30,44 +36,30 @@ export function createHeadlineProfile(
   normalizedHeadline: string,
 ): HeadlineProfile {
   const amounts = listAmounts(article.headline);
-  const textWithoutAmounts = amounts.reduce(
-    (text, { amountText }) => text.replace(amountText, ' '),
-    article.headline,
+  const terms = extractTerms(
+    amounts.reduce((text, { amountText }) => text.replace(amountText, ' '), article.headline),
   );
-  const termsByText = new Map(extractTerms(textWithoutAmounts).map((term) => [term.text, term]));
-  const terms = [...termsByText.values()];
+  const termIds = terms.map((term) => term.id);
+  const distinctTerms = terms.filter((term, index) => termIds.indexOf(term.id) === index);
   return {
     outletDomain: article.outletDomain,
-    terms,
+    category: article.category,
+    termIds: distinctTerms.map((term) => term.id),
+    termKinds: distinctTerms.map((term) => term.kind),
+    totalWeight: distinctTerms.reduce(
+      (sum, term) => sum + WEIGHT_BY_TERM_KIND[term.kind],
+      amounts.length > 0 ? AMOUNT_WEIGHT : 0,
+    ),
     amountsUsd: amounts.map((amount) => amount.amountUsd),
     statesValuation: VALUATION.test(normalizedHeadline),
-    facts: extractFacts(article, normalizedHeadline, terms),
-    developments: DEVELOPMENTS.filter(([, pattern]) => pattern.test(normalizedHeadline)).map(
-      ([development]) => development,
-    ),
+    facts: extractFacts(article, normalizedHeadline, distinctTerms),
+    development: DEVELOPMENTS.find(([, pattern]) => pattern.test(normalizedHeadline))?.[0],
     isExplainer: isExplainerHeadline(article.headline),
   };
 }
 
-/** Returns an amount of `left` that differs from one of `right` by at most `tolerance` of the larger. */
-export function findCloseAmount(
-  left: HeadlineProfile,
-  right: HeadlineProfile,
-  tolerance: number,
-): number | undefined {
-  return left.amountsUsd.find((leftAmount) =>
-    right.amountsUsd.some(
-      (rightAmount) =>
-        Math.abs(leftAmount - rightAmount) <= tolerance * Math.max(leftAmount, rightAmount),
-    ),
-  );
-}
-
-export function findTerm(profile: HeadlineProfile, text: string): Term | undefined {
-  return profile.terms.find((term) => term.text === text);
-}
-
-/** Returns the index key of an amount, which is rounded to two significant digits. */
-export function getAmountKey(amountUsd: number): string {
-  return `$${amountUsd.toPrecision(2)}`;
+/** Returns undefined if `profile` lacks the term. */
+export function findTermKind(profile: HeadlineProfile, termId: number): TermKind | undefined {
+  const index = profile.termIds.indexOf(termId);
+  return index === -1 ? undefined : profile.termKinds[index];
 }

@@ -13,9 +13,7 @@ export interface IndexedStory {
   latestTime: number;
   /** In ingestion order. */
   members: IndexedArticle[];
-  /** One per distinct normalized headline, in ingestion order. */
-  headlines: IndexedHeadline[];
-  /** The profiles of the first `headlines`, at the same indexes. */
+  /** The profiles of its first distinct headlines, in ingestion order. */
   profiles: HeadlineProfile[];
 }
 
@@ -24,6 +22,8 @@ export interface IndexedArticle {
   story: IndexedStory;
   /** Increases in ingestion order. */
   sequence: number;
+  /** Undefined if an earlier article of `story` has the same normalized headline. */
+  headline: IndexedHeadline | undefined;
 }
 
 /** `sequence` and `publishedTime` are those of the first article of `story` with this headline. */
@@ -31,6 +31,8 @@ export interface IndexedHeadline extends HashedHeadline {
   story: IndexedStory;
   sequence: number;
   publishedTime: number;
+  /** Defined for the headlines in `story.profiles`. */
+  profile: HeadlineProfile | undefined;
 }
 
 /** Tests whether `story` spans at most 48 hours after it gains an article from `publishedTime`. */
@@ -39,15 +41,4 @@ export function isWithinMergeWindow(story: IndexedStory, publishedTime: number):
     publishedTime - story.earliestTime <= MERGE_WINDOW_MS &&
     story.latestTime - publishedTime <= MERGE_WINDOW_MS
   );
-}
-
-export function createEmptyStory(id: string): IndexedStory {
-  return {
-    id,
-    earliestTime: Infinity,
-    latestTime: -Infinity,
-    members: [],
-    headlines: [],
-    profiles: [],
-  };
 }

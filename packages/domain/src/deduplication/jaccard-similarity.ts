@@ -18,9 +18,11 @@ export function calculateMinSharedCount(leftSize: number, rightSize: number): nu
   return Math.ceil((4 * (leftSize + rightSize)) / 9);
 }
 
-/** Returns every size of a set that can reach `MIN_JACCARD_SIMILARITY` with a set of `size`. */
+/** Returns, in ascending order, the sizes of the sets that can be near duplicates of one of `size`. */
 export function listComparableSizes(size: number): number[] {
-  const minSize = Math.ceil((4 * size) / 5);
-  const maxSize = Math.floor((5 * size) / 4);
-  return Array.from({ length: maxSize - minSize + 1 }, (_, offset) => minSize + offset);
+  const sizes: number[] = [];
+  for (let otherSize = Math.ceil((4 * size) / 5); 4 * otherSize <= 5 * size; otherSize += 1) {
+    sizes.push(otherSize);
+  }
+  return sizes;
 }

@@ -1,20 +1,22 @@
 import { stemmer } from 'stemmer';
 
 import { groupBy } from '../collections/group-by';
-import type { Term, TermKind } from './term';
+import { createTerm, type Term, type TermKind } from './term';
 import { BOILERPLATE_WORDS } from './vocabulary/boilerplate';
 import { PARTY_DESCRIPTIONS, TRADE_WORDS } from './vocabulary/common-nouns';
 import { CITIES_BY_STATE, COUNTRY_GROUPS, STATE_GROUPS } from './vocabulary/locations';
 import { COMPANY_ALIAS_GROUPS, SYNONYM_GROUPS } from './vocabulary/synonyms';
 
-interface LexiconEntry {
+/** One word or phrase of the vocabulary. */
+export interface LexiconEntry {
   stems: string[];
   /** One term, or a city followed by its state. */
   terms: Term[];
-  isProperNoun: boolean;
+  requiresCapital: boolean;
 }
 
 const BOILERPLATE_STEMS = new Set(BOILERPLATE_WORDS.map(stemmer));
+const WORD_GROUPS = [SYNONYM_GROUPS, BOILERPLATE_WORDS, PARTY_DESCRIPTIONS, TRADE_WORDS].flat();
 
 function stemPhrase(phrase: string): string[] {
   return phrase.split(' ').map(stemmer);
@@ -24,17 +26,15 @@ function stemPhrase(phrase: string): string[] {
 function parseGroup(group: string, kind: TermKind, impliedTerms: Term[] = []): LexiconEntry[] {
   const phrases = group.split(', ').map(stemPhrase);
   const text = phrases[0]?.join(' ') ?? '';
-  const term: Term = { text, kind: BOILERPLATE_STEMS.has(text) ? 'boilerplate' : kind };
+  const term = createTerm(text, BOILERPLATE_STEMS.has(text) ? 'boilerplate' : kind);
   const terms = [term, ...impliedTerms];
-  return phrases.map((stems) => ({ stems, terms, isProperNoun: kind !== 'word' }));
+  return phrases.map((stems) => ({ stems, terms, requiresCapital: kind !== 'word' }));
 }
 
 function parseCities([state, cities]: [string, string]): LexiconEntry[] {
-  const stateTerm: Term = { text: stemPhrase(state).join(' '), kind: 'state' };
+  const stateTerm = createTerm(stemPhrase(state).join(' '), 'state');
   return cities.split(', ').flatMap((city) => parseGroup(city, 'city', [stateTerm]));
 }
-
-const WORD_GROUPS = [SYNONYM_GROUPS, BOILERPLATE_WORDS, PARTY_DESCRIPTIONS, TRADE_WORDS].flat();
 
 const ENTRIES_BY_FIRST_STEM = groupBy(
   [
@@ -47,15 +47,7 @@ const ENTRIES_BY_FIRST_STEM = groupBy(
   (entry) => entry.stems[0],
 );
 
-/** Returns the longest vocabulary phrase that starts at `stems[startIndex]`. */
-export function findLexiconEntry(
-  stems: readonly string[],
-  startIndex: number,
-  isCapitalized: boolean,
-): LexiconEntry | undefined {
-  return ENTRIES_BY_FIRST_STEM.get(stems[startIndex])?.find(
-    (entry) =>
-      (isCapitalized || !entry.isProperNoun) &&
-      entry.stems.every((stem, offset) => stem === stems[startIndex + offset]),
-  );
+/** Returns the entries that start with `firstStem`, longest first. */
+export function listLexiconEntries(firstStem: string): readonly LexiconEntry[] {
+  return ENTRIES_BY_FIRST_STEM.get(firstStem) ?? [];
 }

@@ -14,6 +14,7 @@ export const MIN_MATCH_SCORE = 0.25;
 const SAME_OUTLET_PENALTY = 0.12;
 /** Many criminal cases have the same offense and stage. */
 const UNIDENTIFIED_CASE_PENALTY = 0.08;
+const OTHER_CATEGORY_PENALTY = 0.03;
 const AGE_PENALTY_PER_DAY = 0.05;
 const NEW_DEVELOPMENT_PENALTY = 0.06;
 /** A preview or explainer shares its subject with the later report of what happened. */
@@ -25,6 +26,7 @@ function calculatePairPenalty(left: HeadlineProfile, right: HeadlineProfile): nu
   const isCase = hasLegalStage(left.facts) || hasLegalStage(right.facts);
   return (
     (left.outletDomain === right.outletDomain ? SAME_OUTLET_PENALTY : 0) +
+    (left.category === right.category ? 0 : OTHER_CATEGORY_PENALTY) +
     (isCase && !hasSharedIdentifier(left, right) ? UNIDENTIFIED_CASE_PENALTY : 0)
   );
 }
@@ -53,9 +55,9 @@ export function calculateMatchScore(
     (other) =>
       calculateEventSimilarity(profile, other, rarityByKey) - calculatePairPenalty(profile, other),
   );
-  const hasNewDevelopment = profile.developments.some((development) =>
-    storyProfiles.every((other) => !other.developments.includes(development)),
-  );
+  const hasNewDevelopment =
+    profile.development !== undefined &&
+    storyProfiles.every((other) => other.development !== profile.development);
   const isExplainerStory = storyProfiles.every((other) => other.isExplainer);
   return (
     Math.max(...similarities) +

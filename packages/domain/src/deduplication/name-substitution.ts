@@ -1,26 +1,26 @@
-import { findTerm, type HeadlineProfile } from './headline-profile';
+import type { HeadlineProfile } from './headline-profile';
 
 /** The terms on both sides of a name. Each is undefined at that end of the headline. */
 interface NameContext {
-  precedingText: string | undefined;
-  followingText: string | undefined;
+  precedingId: number | undefined;
+  followingId: number | undefined;
 }
 
-/** Returns the context of each run of name terms in `profile` that shares no word with `other`. */
+/** Returns the context of each run of name terms in `profile` that shares no term with `other`. */
 function listUnsharedNames(profile: HeadlineProfile, other: HeadlineProfile): NameContext[] {
-  const { terms } = profile;
+  const { termIds, termKinds } = profile;
   const contexts: NameContext[] = [];
-  let startIndex = 0;
-  terms.forEach((term, index) => {
-    if (term.kind !== 'name') {
-      startIndex = index + 1;
-    } else if (terms[index + 1]?.kind !== 'name') {
-      if (terms.slice(startIndex, index + 1).some(({ text }) => findTerm(other, text))) return;
-      contexts.push({
-        precedingText: terms[startIndex - 1]?.text,
-        followingText: terms[index + 1]?.text,
-      });
+  let precedingId: number | undefined;
+  let isShared = false;
+  termIds.forEach((termId, index) => {
+    if (termKinds[index] !== 'name') {
+      precedingId = termId;
+      isShared = false;
+      return;
     }
+    isShared ||= other.termIds.includes(termId);
+    const isEndOfName = termKinds[index + 1] !== 'name';
+    if (isEndOfName && !isShared) contexts.push({ precedingId, followingId: termIds[index + 1] });
   });
   return contexts;
 }
@@ -32,11 +32,11 @@ function listUnsharedNames(profile: HeadlineProfile, other: HeadlineProfile): Na
  */
 export function hasNameSubstitution(left: HeadlineProfile, right: HeadlineProfile): boolean {
   const rightNames = listUnsharedNames(right, left);
-  return listUnsharedNames(left, right).some(({ precedingText, followingText }) =>
+  return listUnsharedNames(left, right).some(({ precedingId, followingId }) =>
     rightNames.some(
       (rightName) =>
-        rightName.precedingText === precedingText ||
-        (followingText !== undefined && rightName.followingText === followingText),
+        rightName.precedingId === precedingId ||
+        (followingId !== undefined && rightName.followingId === followingId),
     ),
   );
 }

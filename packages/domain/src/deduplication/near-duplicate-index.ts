@@ -11,24 +11,27 @@ import {
   listComparableSizes,
   MIN_JACCARD_SIMILARITY,
 } from './jaccard-similarity';
-import { PostingIndex } from './posting-index';
+import { PostingIndex, type Partition, type Posting } from './posting-index';
 
 /** The search ends after this many matches, because a story can have thousands of variants. */
 const MAX_MATCH_COUNT = 8;
 const PARTITIONS_PER_PERIOD = 1024;
+
+/** A whole normalized headline, or the hash of one token. */
+type Key = string | number;
 
 /** A partition holds the headlines of one 48-hour period that have `tokenCount` distinct tokens. */
 function getPartitionId(publishedTime: number, tokenCount: number): number {
   return Math.floor(publishedTime / MERGE_WINDOW_MS) * PARTITIONS_PER_PERIOD + tokenCount;
 }
 
-function listAdjacentPartitionIds(publishedTime: number, tokenCount: number): number[] {
-  const partitionId = getPartitionId(publishedTime, tokenCount);
-  return [partitionId - PARTITIONS_PER_PERIOD, partitionId, partitionId + PARTITIONS_PER_PERIOD];
-}
-
-function listPostingKeys({ normalizedHeadline, tokenHashes }: HashedHeadline): (string | number)[] {
-  return [normalizedHeadline, ...tokenHashes];
+function createPosting(headline: IndexedHeadline): Posting<Key, IndexedHeadline> {
+  const { normalizedHeadline, tokenHashes, publishedTime } = headline;
+  return {
+    partitionId: getPartitionId(publishedTime, tokenHashes.length),
+    keys: [normalizedHeadline, ...tokenHashes],
+    entry: headline,
+  };
 }
 
 /** Tests whether `candidate` lacks at most `maxMissingCount` of `tokenHashes`. */
@@ -47,29 +50,28 @@ function hasEnoughTokens(
 
 /** Finds equal headlines and those with a Jaccard similarity of at least 0.8, without approximation. */
 export class NearDuplicateIndex {
-  readonly #postings = new PostingIndex<string | number, IndexedHeadline>();
+  readonly #postings = new PostingIndex<Key, IndexedHeadline>();
   readonly #frequencyByTokenHash = new Map<number, number>();
 
   addHeadline(headline: IndexedHeadline): void {
-    const partitionId = getPartitionId(headline.publishedTime, headline.tokenHashes.length);
-    this.#postings.addEntry(partitionId, listPostingKeys(headline), headline);
+    this.#postings.addPosting(createPosting(headline));
     this.#updateFrequencies(headline, 1);
   }
 
-  removeHeadline(headline: IndexedHeadline): void {
-    const partitionId = getPartitionId(headline.publishedTime, headline.tokenHashes.length);
-    this.#postings.removeEntry(partitionId, listPostingKeys(headline), headline);
-    this.#updateFrequencies(headline, -1);
+  removeHeadlines(headlines: readonly IndexedHeadline[]): void {
+    this.#postings.removePostings(headlines.map(createPosting));
+    for (const headline of headlines) this.#updateFrequencies(headline, -1);
   }
 
   /** Returns the stories within the merge window that have the same normalized headline. */
   listStoriesWithHeadline(headline: HashedHeadline, publishedTime: number): IndexedStory[] {
-    return listAdjacentPartitionIds(publishedTime, headline.tokenHashes.length)
-      .flatMap((partitionId) =>
-        this.#postings.getPostings(partitionId, headline.normalizedHeadline),
-      )
-      .map(({ story }) => story)
-      .filter((story) => isWithinMergeWindow(story, publishedTime));
+    const stories: IndexedStory[] = [];
+    for (const partition of this.#listPartitions(publishedTime, headline.tokenHashes.length)) {
+      for (const { story } of partition.entriesByKey.get(headline.normalizedHeadline) ?? []) {
+        if (isWithinMergeWindow(story, publishedTime)) stories.push(story);
+      }
+    }
+    return stories;
   }
 
   /** Returns the story within the merge window that has the most similar near duplicate. */
@@ -95,23 +97,34 @@ export class NearDuplicateIndex {
     { tokenHashes }: HashedHeadline,
     publishedTime: number,
   ): Generator<IndexedHeadline> {
-    const hashesByRarity = tokenHashes
+    const knownHashes = tokenHashes
       .map((hash) => ({ hash, frequency: this.#frequencyByTokenHash.get(hash) ?? 0 }))
+      .filter(({ frequency }) => frequency > 0)
       .sort((left, right) => left.frequency - right.frequency)
       .map(({ hash }) => hash);
 
     for (const size of listComparableSizes(tokenHashes.length)) {
       const maxMissingCount =
-        tokenHashes.length - calculateMinSharedCount(tokenHashes.length, size);
-      const prefixHashes = hashesByRarity.slice(0, maxMissingCount + 1);
-      for (const partitionId of listAdjacentPartitionIds(publishedTime, size)) {
-        for (const hash of prefixHashes) {
-          for (const candidate of this.#postings.getPostings(partitionId, hash)) {
-            if (hasEnoughTokens(candidate, hashesByRarity, maxMissingCount)) yield candidate;
+        knownHashes.length - calculateMinSharedCount(tokenHashes.length, size);
+      if (maxMissingCount < 0) break;
+      for (const partition of this.#listPartitions(publishedTime, size)) {
+        for (const hash of knownHashes.slice(0, maxMissingCount + 1)) {
+          for (const candidate of partition.entriesByKey.get(hash) ?? []) {
+            if (hasEnoughTokens(candidate, knownHashes, maxMissingCount)) yield candidate;
           }
         }
       }
     }
+  }
+
+  /** Returns the partitions for `tokenCount` in the period of `publishedTime` and its neighbors. */
+  #listPartitions(publishedTime: number, tokenCount: number): Partition<Key, IndexedHeadline>[] {
+    const partitionId = getPartitionId(publishedTime, tokenCount);
+    return this.#postings.listPartitions([
+      partitionId - PARTITIONS_PER_PERIOD,
+      partitionId,
+      partitionId + PARTITIONS_PER_PERIOD,
+    ]);
   }
 
   #updateFrequencies({ tokenHashes }: HashedHeadline, increment: number): void {

@@ -5,7 +5,7 @@ import { STORY_RETENTION_DAYS } from '../stories/story';
 import { EventIndex } from './event-index';
 import { hashHeadline, type HashedHeadline } from './hash-headline';
 import { createHeadlineProfile, type HeadlineProfile } from './headline-profile';
-import { createEmptyStory, type IndexedArticle, type IndexedStory } from './indexed-story';
+import type { IndexedArticle, IndexedStory } from './indexed-story';
 import { NearDuplicateIndex } from './near-duplicate-index';
 
 /** Only the first headlines of a story define its event, which bounds both cost and topic drift. */
@@ -71,15 +71,16 @@ export class StoryIndex {
     const cutoffTime = now.getTime() - STORY_RETENTION_DAYS * millisecondsInDay;
     if (this.#earliestTime >= cutoffTime) return;
 
+    const expiredStories: IndexedStory[] = [];
     this.#earliestTime = Infinity;
     for (const story of this.#storiesById.values()) {
-      if (story.earliestTime >= cutoffTime) {
-        this.#earliestTime = Math.min(this.#earliestTime, story.earliestTime);
-        continue;
-      }
-      this.#unindexHeadlines(story);
-      this.#storiesById.delete(story.id);
-      for (const { article } of story.members) this.#membersByUrl.delete(article.url);
+      if (story.earliestTime < cutoffTime) expiredStories.push(story);
+      else this.#earliestTime = Math.min(this.#earliestTime, story.earliestTime);
+    }
+    this.#unindexHeadlines(expiredStories);
+    for (const { id, members } of expiredStories) {
+      this.#storiesById.delete(id);
+      for (const { article } of members) this.#membersByUrl.delete(article.url);
     }
   }
 
@@ -93,8 +94,15 @@ export class StoryIndex {
 
   #addMember(article: Article, storyId: string): IndexedArticle {
     const publishedTime = article.publishedAt.getTime();
-    const story = this.#storiesById.get(storyId) ?? createEmptyStory(storyId);
-    const member = { article, story, sequence: (this.#lastSequence += 1) };
+    const story = this.#storiesById.get(storyId) ?? {
+      id: storyId,
+      earliestTime: publishedTime,
+      latestTime: publishedTime,
+      members: [],
+      profiles: [],
+    };
+    this.#lastSequence += 1;
+    const member = { article, story, sequence: this.#lastSequence, headline: undefined };
     story.members.push(member);
     story.earliestTime = Math.min(story.earliestTime, publishedTime);
     story.latestTime = Math.max(story.latestTime, publishedTime);
@@ -112,7 +120,7 @@ export class StoryIndex {
     const { publishedAt, firstSeenAt } = member.article;
     member.article = { ...article, publishedAt, firstSeenAt };
     // A correction can change which headlines of the story are distinct and which come first.
-    this.#unindexHeadlines(story);
+    this.#unindexHeadlines([story]);
     for (const storyMember of story.members) {
       this.#indexHeadline(storyMember, hashHeadline(storyMember.article.headline));
     }
@@ -120,31 +128,34 @@ export class StoryIndex {
   }
 
   #indexHeadline(
-    { article, story, sequence }: IndexedArticle,
-    { normalizedHeadline, tokenHashes }: HashedHeadline,
+    member: IndexedArticle,
+    headline: HashedHeadline,
     knownProfile?: HeadlineProfile,
   ): void {
+    const { article, story, sequence } = member;
+    const { normalizedHeadline, tokenHashes } = headline;
     const publishedTime = article.publishedAt.getTime();
-    const headline = { normalizedHeadline, tokenHashes, story, sequence, publishedTime };
-    if (this.#nearDuplicates.listStoriesWithHeadline(headline, publishedTime).includes(story))
-      return;
+    const isRepeat =
+      story.members.length > 1 &&
+      this.#nearDuplicates.listStoriesWithHeadline(headline, publishedTime).includes(story);
+    if (isRepeat) return;
 
-    story.headlines.push(headline);
-    this.#nearDuplicates.addHeadline(headline);
-    if (story.profiles.length === MAX_PROFILE_COUNT) return;
-
-    const profile = knownProfile ?? createHeadlineProfile(article, normalizedHeadline);
-    story.profiles.push(profile);
-    this.#events.addHeadline(headline, profile);
+    let profile: HeadlineProfile | undefined;
+    if (story.profiles.length < MAX_PROFILE_COUNT) {
+      profile = knownProfile ?? createHeadlineProfile(article, normalizedHeadline);
+      story.profiles = story.profiles.concat(profile);
+    }
+    member.headline = { normalizedHeadline, tokenHashes, story, sequence, publishedTime, profile };
+    this.#nearDuplicates.addHeadline(member.headline);
+    this.#events.addHeadline(member.headline);
   }
 
-  #unindexHeadlines(story: IndexedStory): void {
-    story.headlines.forEach((headline, index) => {
-      this.#nearDuplicates.removeHeadline(headline);
-      const profile = story.profiles[index];
-      if (profile) this.#events.removeHeadline(headline, profile);
-    });
-    story.headlines = [];
-    story.profiles = [];
+  #unindexHeadlines(stories: readonly IndexedStory[]): void {
+    const members = stories.flatMap((story) => story.members);
+    const headlines = members.flatMap((member) => member.headline ?? []);
+    this.#nearDuplicates.removeHeadlines(headlines);
+    this.#events.removeHeadlines(headlines);
+    for (const member of members) member.headline = undefined;
+    for (const story of stories) story.profiles = [];
   }
 }

@@ -1,7 +1,7 @@
 import type { CategoryKey } from '../../categories/category';
 
 /** A property that has one value per event, so headlines with different values conflict. */
-export interface Attribute {
+interface Attribute {
   name: string;
   /** Defaults to every category. */
   categories?: CategoryKey[];
@@ -66,6 +66,9 @@ const RATE_PRODUCT: Attribute = {
     ['certificate of deposit', /\bcds?\b/],
     ['savings', /\b(?:savings|money market)\b/],
     ['credit card', /\bcredit cards?\b/],
+    ['personal loan', /\bpersonal loans?\b/],
+    ['auto loan', /\b(?:auto|car) loans?\b/],
+    ['student loan', /\bstudent loans?\b/],
   ],
 };
 
