@@ -1,7 +1,7 @@
 import { rm } from 'node:fs/promises';
 import type { TestProject } from 'vitest/node';
 
-import { exportPreview } from '../../dev/preview/export-preview';
+import { exportPreview } from '../../../dev/preview/export-preview';
 
 export default async function providePreview(project: TestProject) {
   const previewDirectory = await exportPreview();
