@@ -6,7 +6,11 @@ import { connectDatabase } from '../../server/src/database/connect-database';
 import { RECIPIENT_PAGE_SIZE } from '../../server/src/notifications/notification-job';
 import { outboxPushSender } from '../../server/src/notifications/outbox-push-sender';
 import { insertDevices } from '../support/database-fixtures';
-import { MORNING_BATCH_TIME, setUpNotificationFixture } from '../support/notification-fixture';
+import {
+  createWatchRegistration,
+  MORNING_BATCH_TIME,
+  setUpNotificationFixture,
+} from '../support/notification-fixture';
 import { createTestServer } from '../support/test-server';
 
 const DEVICE_COUNT = RECIPIENT_PAGE_SIZE + 100;
@@ -84,4 +88,21 @@ describe.each(['digest', 'watch'])('%s messages', (messageType) => {
 
     await expectOneMessagePerDevice(fixture, []);
   });
+});
+
+test('an alert waits for a registration that is being written, without delaying others', async () => {
+  const { database, registerDevice, ingestStories, sendDueMessages } = await createFixture();
+  const lockedDevice = await registerDevice({ watches: [createWatchRegistration('Acme')] });
+  const otherDevice = await registerDevice({ watches: [createWatchRegistration('Acme')] });
+  await ingestStories({ headline: 'Acme fined for bribery' });
+
+  await database.transaction().execute(async (transaction) => {
+    const { deviceId } = lockedDevice.registration;
+    await sql`select from devices where id = ${deviceId} for update`.execute(transaction);
+    await sendDueMessages();
+    expect(await otherDevice.listMessages()).toHaveLength(1);
+  });
+  await sendDueMessages();
+
+  expect(await lockedDevice.listMessages()).toHaveLength(1);
 });

@@ -87,6 +87,16 @@ describe('stories from before the registration', () => {
     expect(await runIngestion(1)).toEqual([]);
   });
 
+  test('one scan of an earlier and a later story alerts only for the later', async () => {
+    const { runIngestion, ingestStories, clock, device } = await createAlertFixture([]);
+    await ingestStories(ACME_STORY);
+    clock.advanceTime({ seconds: 1 });
+
+    await device.putRegistration({ watches: [ACME_WATCH] });
+
+    expect(await runIngestion(1, { headline: 'Acme sold' })).toEqual(['Acme sold']);
+  });
+
   test('a story that already matched sends nothing when it gains a matching source', async () => {
     const { runIngestion, device } = await createAlertFixture([]);
     await runIngestion(1, ACME_STORY);

@@ -1,4 +1,4 @@
-import { subDays } from 'date-fns';
+import { subDays } from 'date-fns/subDays';
 import { hash } from 'node:crypto';
 
 import type { Database } from '../database/tables';

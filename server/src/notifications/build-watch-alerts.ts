@@ -3,7 +3,7 @@ import { sortByTime } from '@dollar-docket/domain/stories/ranking';
 import type { Story } from '@dollar-docket/domain/stories/story';
 import { createWatchMatcher } from '@dollar-docket/domain/watches/match-watch';
 import type { WatchCriteria } from '@dollar-docket/domain/watches/watch';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 
 import type { OutgoingMessage } from './push-sender';
 

@@ -1,5 +1,5 @@
 import { Cron } from 'croner';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 
 /** A batch that is this late is skipped. */
 const MAX_BATCH_DELAY_HOURS = 1;

@@ -13,9 +13,13 @@ export interface TextChange {
   currentTexts: string[];
 }
 
-interface WatchMatch extends Pick<TextChange, 'storyId' | 'changedAt'> {
+interface TermMatches {
   term: string;
   indexToken: string;
+  /** Most recently changed first. */
+  storyIds: string[];
+  /** The `changedAt` of each element of `storyIds`. */
+  changeTimes: Date[];
 }
 
 interface IndexedChange extends Pick<TextChange, 'storyId' | 'changedAt'> {
@@ -44,12 +48,18 @@ export function buildChangeIndex(changes: readonly TextChange[]): ChangeIndex {
 }
 
 /** Returns the stories that match `criteria` for the first time, so no story matches twice. */
-export function findWatchMatches(changeIndex: ChangeIndex, criteria: WatchCriteria): WatchMatch[] {
+export function findWatchMatches(changeIndex: ChangeIndex, criteria: WatchCriteria): TermMatches {
   const findMatchingSource = createWatchMatcher(criteria);
   const indexToken = getWatchIndexToken(criteria);
-  return (changeIndex.get(indexToken) ?? [])
+  const changes = (changeIndex.get(indexToken) ?? [])
     .filter(
       (change) => findMatchingSource(change.addedStory) && !findMatchingSource(change.scannedStory),
     )
-    .map(({ storyId, changedAt }) => ({ term: criteria.term, indexToken, storyId, changedAt }));
+    .sort((left, right) => right.changedAt.getTime() - left.changedAt.getTime());
+  return {
+    term: criteria.term,
+    indexToken,
+    storyIds: changes.map((change) => change.storyId),
+    changeTimes: changes.map((change) => change.changedAt),
+  };
 }

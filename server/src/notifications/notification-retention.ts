@@ -1,5 +1,5 @@
 import { TOP_STORY_WINDOW_HOURS } from '@dollar-docket/domain/stories/ranking';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/tables';

@@ -67,27 +67,24 @@ async function queueFieldMatches(
     .where('matchField', '=', matchField)
     .where('indexToken', '=', sql<string>`any(${[...changeIndex.keys()]})`)
     .execute();
-  const matches = candidates.flatMap(({ term }) =>
-    findWatchMatches(changeIndex, { term, matchField }),
-  );
-  if (matches.length === 0) return;
+  const termMatches = candidates
+    .map(({ term }) => findWatchMatches(changeIndex, { term, matchField }))
+    .filter(({ storyIds }) => storyIds.length > 0);
+  if (termMatches.length === 0) return;
 
   await sql`
-    with watch_matches as (
-      select watches.device_id, watches.id as watch_id, match."storyId", match."changedAt"
-      from json_to_recordset(${JSON.stringify(matches)})
-        as match (term text, "indexToken" text, "storyId" text, "changedAt" timestamptz)
-      join watches on watches.match_field = ${matchField}
-        and watches.index_token = match."indexToken"
-        and watches.term = match.term
-        and watches.registered_at <= match."changedAt"
-      for key share of watches
+    insert into watch_alert_queues as queue (device_id, watch_id, next_alert_at, story_ids)
+    select device_id, id, ${now}, array(
+      select story_id from unnest("storyIds", "changeTimes") as story (story_id, changed_at)
+      where changed_at >= registered_at
+      limit ${MAX_QUEUED_STORY_COUNT}
     )
-    insert into watch_alert_queues as queue (device_id, watch_id, story_ids, next_alert_at)
-    select device_id, watch_id,
-      (array_agg("storyId" order by "changedAt" desc, "storyId"))[1:${MAX_QUEUED_STORY_COUNT}], ${now}
-    from watch_matches
-    group by device_id, watch_id
+    from json_to_recordset(${JSON.stringify(termMatches)})
+      as matches (term text, "indexToken" text, "storyIds" text[], "changeTimes" timestamptz[])
+    join watches on (match_field, index_token, watches.term) = (${matchField}, "indexToken", matches.term)
+    where "changeTimes"[1] >= registered_at
+    order by device_id, id
+    for key share of watches
     on conflict (device_id, watch_id) do update
       set story_ids = (excluded.story_ids || queue.story_ids)[1:${MAX_QUEUED_STORY_COUNT}]
   `.execute(transaction);

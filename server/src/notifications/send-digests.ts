@@ -6,7 +6,7 @@ import {
 import { scoreStory } from '@dollar-docket/domain/stories/importance';
 import { TOP_STORY_WINDOW_HOURS } from '@dollar-docket/domain/stories/ranking';
 import type { Story } from '@dollar-docket/domain/stories/story';
-import { subHours } from 'date-fns';
+import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/tables';

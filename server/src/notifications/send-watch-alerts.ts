@@ -1,5 +1,5 @@
 import type { WatchCriteria } from '@dollar-docket/domain/watches/watch';
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/tables';
@@ -36,9 +36,11 @@ async function drainDueQueues(
       limit ${RECIPIENT_PAGE_SIZE}
     ), locked_queues as (
       select due_queues.*, term, match_field from due_queues
-      join devices on devices.id = due_queues.device_id
-      join watches on (watches.device_id, watches.id) = (due_queues.device_id, watch_id)
-      for key share of devices, watches skip locked
+      cross join lateral (
+        select term, match_field from devices join watches on watches.device_id = devices.id
+        where devices.id = due_queues.device_id and watches.id = due_queues.watch_id
+        for key share skip locked
+      ) as watch
     ), emptied_queues as (
       update watch_alert_queues
       set story_ids = '{}', next_alert_at = ${addHours(now, MIN_ALERT_INTERVAL_HOURS)}

@@ -9,6 +9,20 @@ import {
   usePermissionStore,
 } from './permission-store';
 
+const BANNER_CONTENTS = {
+  denied: {
+    message: 'Notifications for Dollar Docket are turned off in system settings.',
+    label: 'Open system settings',
+    runAction: openNotificationSettings,
+  },
+  // Restoring a backup keeps the user's choices but not the permission.
+  undetermined: {
+    message: 'Dollar Docket needs your permission to send notifications.',
+    label: 'Allow notifications',
+    runAction: requestNotificationPermission,
+  },
+};
+
 interface PermissionBannerProps {
   /** Whether the user has turned on a notification that needs the permission. */
   isPermissionNeeded?: boolean;
@@ -22,34 +36,16 @@ export function PermissionBanner({
   const services = useServices();
   const permission = usePermissionStore((state) => state.permission);
 
-  if (permission === 'denied') {
-    return (
-      <Banner
-        variant="caution"
-        icon="notifications-off-outline"
-        message="Notifications for Dollar Docket are turned off in system settings."
-        action={{
-          label: 'Open system settings',
-          variant: buttonVariant,
-          onPress: () => void openNotificationSettings(services),
-        }}
-      />
-    );
-  }
-  // Restoring a backup keeps the user's choices but not the permission.
-  if (permission === 'undetermined' && isPermissionNeeded) {
-    return (
-      <Banner
-        variant="caution"
-        icon="notifications-outline"
-        message="Dollar Docket needs your permission to send notifications."
-        action={{
-          label: 'Allow notifications',
-          variant: buttonVariant,
-          onPress: () => void requestNotificationPermission(services),
-        }}
-      />
-    );
-  }
-  return null;
+  if (permission === null || permission === 'granted') return null;
+  if (permission === 'undetermined' && !isPermissionNeeded) return null;
+
+  const { message, label, runAction } = BANNER_CONTENTS[permission];
+  return (
+    <Banner
+      variant="caution"
+      icon="notifications-off-outline"
+      message={message}
+      action={{ label, variant: buttonVariant, onPress: () => void runAction(services) }}
+    />
+  );
 }
