@@ -2,7 +2,7 @@ import { stemmer } from 'stemmer';
 
 import { normalizeHeadline } from '../headlines/normalize-headline';
 import { listLexiconEntries, type LexiconEntry } from './lexicon';
-import { COMMON_WORDS } from './vocabulary/dictionary';
+import { COMMON_WORDS, UNCOMMON_WORDS } from './vocabulary/dictionary';
 import { STOP_WORDS } from './vocabulary/stop-words';
 
 export interface Word {
@@ -10,13 +10,17 @@ export interface Word {
   text: string;
   stem: string;
   isCapitalized: boolean;
+  /** The next word is capitalized whether or not it is a name. */
+  endsSentence: boolean;
   isStopWord: boolean;
   isCommon: boolean;
+  isInDictionary: boolean;
   lexiconEntries: readonly LexiconEntry[];
 }
 
 const CHUNK_SEPARATOR = /[\s/\u2010-\u2015-]/;
 const POSSESSIVE_SUFFIX = /['\u2019]s\b/gi;
+const SENTENCE_END = /[.:?!]$/;
 const MAX_CACHED_CHUNK_COUNT = 30_000;
 
 /** Normalizing and stemming dominate the cost of a headline, and most words recur. */
@@ -32,8 +36,10 @@ function analyzeChunk(chunk: string): Word[] {
       text,
       stem,
       isCapitalized: chunk !== chunk.toLowerCase(),
+      endsSentence: SENTENCE_END.test(chunk),
       isStopWord: STOP_WORDS.has(text),
       isCommon: COMMON_WORDS.has(text),
+      isInDictionary: COMMON_WORDS.has(text) || UNCOMMON_WORDS.has(text),
       lexiconEntries: listLexiconEntries(stem),
     };
   });

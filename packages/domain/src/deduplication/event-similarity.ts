@@ -30,9 +30,8 @@ export function calculateEventSimilarity(
   return sharedWeight / (Math.min(left.totalWeight, right.totalWeight) + SMOOTHING_WEIGHT);
 }
 
-/** Tests whether the headlines have a name, a location or an amount in common. */
-export function hasSharedIdentifier(left: HeadlineProfile, right: HeadlineProfile): boolean {
-  if (findEqualAmount(left.amountsUsd, right.amountsUsd)) return true;
+/** Tests whether the headlines have a name or a location in common. */
+export function hasSharedProperNoun(left: HeadlineProfile, right: HeadlineProfile): boolean {
   return left.termIds.some((termId) => {
     const rightKind = findTermKind(right, termId);
     const leftKind = rightKind && findTermKind(left, termId);

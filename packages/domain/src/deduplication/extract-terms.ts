@@ -1,6 +1,6 @@
 import { analyzeWords, type Word } from './analyze-words';
 import type { LexiconEntry } from './lexicon';
-import { createTerm, type Term } from './term';
+import { createTerm, type Term, type TermKind } from './term';
 
 /** Verbs whose subject is usually a company, as in "Harbor raises" and "Harbor to pay". */
 const COMPANY_VERBS = new Set(
@@ -26,10 +26,16 @@ function isBeforeCompanyVerb(words: readonly Word[], index: number): boolean {
 }
 
 /**
- * Returns the terms of `headline` in order, without stop words. A capitalized word outside the
- * vocabulary is a name, except that a capital is no evidence for a common word in title case or at
- * the start of the headline.
+ * Classifies a word outside the vocabulary. The capital of a dictionary word proves nothing in
+ * title case or at the start of a sentence, so there `isInNamePosition` is false.
  */
+function classifyWord(word: Word, isInNamePosition: boolean): TermKind {
+  if (!word.isCapitalized) return 'word';
+  if (isInNamePosition || !word.isInDictionary) return 'name';
+  return word.isCommon ? 'word' : 'possibleName';
+}
+
+/** Returns the terms of `headline` in order, without stop words. */
 export function extractTerms(headline: string): Term[] {
   const words = analyzeWords(headline);
   const isSentenceCase = words.some(
@@ -45,10 +51,10 @@ export function extractTerms(headline: string): Term[] {
       terms.push(...entry.terms);
       phraseEndIndex = index + entry.stems.length;
     } else if (!word.isStopWord) {
-      const isName =
-        word.isCapitalized &&
-        (!word.isCommon || (isSentenceCase && index > 0) || isBeforeCompanyVerb(words, index));
-      terms.push(createTerm(word.stem, isName ? 'name' : 'word'));
+      const startsSentence = words[index - 1]?.endsSentence ?? true;
+      const isInNamePosition =
+        (isSentenceCase && !startsSentence) || isBeforeCompanyVerb(words, index);
+      terms.push(createTerm(word.stem, classifyWord(word, isInNamePosition)));
     }
   });
   return terms;

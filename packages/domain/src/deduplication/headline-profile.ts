@@ -6,7 +6,8 @@ import { extractTerms } from './extract-terms';
 import { AMOUNT_WEIGHT, WEIGHT_BY_TERM_KIND, type TermKind } from './term';
 import { DEVELOPMENTS } from './vocabulary/developments';
 
-const EXPLAINER = /\?|^(?:how|what|why)\b|\b(?:here['\u2019]s|what to)\b/i;
+const EXPLAINER =
+  /\?|^(?:analysis|explainer|how|opinion|what|why)\b|\b(?:here['\u2019]s|what to)\b/i;
 const VALUATION = /\bvalu(?:ation|ed|es|ing)\b/;
 
 /** Everything that event matching knows about one headline. */

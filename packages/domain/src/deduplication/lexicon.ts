@@ -3,7 +3,7 @@ import { stemmer } from 'stemmer';
 import { groupBy } from '../collections/group-by';
 import { createTerm, type Term, type TermKind } from './term';
 import { BOILERPLATE_WORDS } from './vocabulary/boilerplate';
-import { PARTY_DESCRIPTIONS, TRADE_WORDS } from './vocabulary/common-nouns';
+import { CAPITALIZED_WORDS, PARTY_DESCRIPTIONS, TRADE_WORDS } from './vocabulary/common-nouns';
 import { CITIES_BY_STATE, COUNTRY_GROUPS, STATE_GROUPS } from './vocabulary/locations';
 import { COMPANY_ALIAS_GROUPS, SYNONYM_GROUPS } from './vocabulary/synonyms';
 
@@ -16,7 +16,13 @@ export interface LexiconEntry {
 }
 
 const BOILERPLATE_STEMS = new Set(BOILERPLATE_WORDS.map(stemmer));
-const WORD_GROUPS = [SYNONYM_GROUPS, BOILERPLATE_WORDS, PARTY_DESCRIPTIONS, TRADE_WORDS].flat();
+const WORD_GROUPS = [
+  SYNONYM_GROUPS,
+  BOILERPLATE_WORDS,
+  PARTY_DESCRIPTIONS,
+  TRADE_WORDS,
+  CAPITALIZED_WORDS,
+].flat();
 
 function stemPhrase(phrase: string): string[] {
   return phrase.split(' ').map(stemmer);

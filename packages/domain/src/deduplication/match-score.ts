@@ -1,33 +1,37 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { findEqualAmount } from './compare-amounts';
 import {
   calculateEventSimilarity,
-  hasSharedIdentifier,
+  hasSharedProperNoun,
   type RarityByKey,
 } from './event-similarity';
 import { hasLegalStage } from './extract-facts';
 import type { HeadlineProfile } from './headline-profile';
 
-export const MIN_MATCH_SCORE = 0.25;
+export const MIN_MATCH_SCORE = 0.23;
 
 /** An outlet rarely reports one event twice, and words its reports of different cases alike. */
 const SAME_OUTLET_PENALTY = 0.12;
 /** Many criminal cases have the same offense and stage. */
 const UNIDENTIFIED_CASE_PENALTY = 0.08;
-const OTHER_CATEGORY_PENALTY = 0.03;
-const AGE_PENALTY_PER_DAY = 0.05;
+const OTHER_CATEGORY_PENALTY = 0.05;
+const AGE_PENALTY_PER_DAY = 0.07;
 const NEW_DEVELOPMENT_PENALTY = 0.06;
 /** A preview or explainer shares its subject with the later report of what happened. */
 const EXPLAINER_STORY_PENALTY = 0.04;
 const COVERAGE_BONUS_PER_DOUBLING = 0.04;
 const FIRST_COVERAGE_DURATION_DAYS = 0.8;
 
-function calculatePairPenalty(left: HeadlineProfile, right: HeadlineProfile): number {
-  const isCase = hasLegalStage(left.facts) || hasLegalStage(right.facts);
+/** Returns 0 if the headlines share a name or a location. */
+function calculateAnonymityPenalty(left: HeadlineProfile, right: HeadlineProfile): number {
+  if (hasSharedProperNoun(left, right)) return 0;
+  const isUnidentifiedCase =
+    (hasLegalStage(left.facts) || hasLegalStage(right.facts)) &&
+    findEqualAmount(left.amountsUsd, right.amountsUsd) === undefined;
   return (
-    (left.outletDomain === right.outletDomain ? SAME_OUTLET_PENALTY : 0) +
-    (left.category === right.category ? 0 : OTHER_CATEGORY_PENALTY) +
-    (isCase && !hasSharedIdentifier(left, right) ? UNIDENTIFIED_CASE_PENALTY : 0)
+    (isUnidentifiedCase ? UNIDENTIFIED_CASE_PENALTY : 0) +
+    (left.category === right.category ? 0 : OTHER_CATEGORY_PENALTY)
   );
 }
 
@@ -53,7 +57,9 @@ export function calculateMatchScore(
   const ageDays = ageMs / millisecondsInDay;
   const similarities = storyProfiles.map(
     (other) =>
-      calculateEventSimilarity(profile, other, rarityByKey) - calculatePairPenalty(profile, other),
+      calculateEventSimilarity(profile, other, rarityByKey) -
+      calculateAnonymityPenalty(profile, other) -
+      (other.outletDomain === profile.outletDomain ? SAME_OUTLET_PENALTY : 0),
   );
   const hasNewDevelopment =
     profile.development !== undefined &&

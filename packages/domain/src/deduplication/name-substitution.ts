@@ -1,42 +1,60 @@
+import { hasSharedProperNoun } from './event-similarity';
 import type { HeadlineProfile } from './headline-profile';
 
-/** The terms on both sides of a name. Each is undefined at that end of the headline. */
-interface NameContext {
+/** A run of name terms, such as "Northwind Freight". */
+interface Name {
+  termIds: number[];
+  /** The terms on both sides. Each is undefined at that end of the headline. */
   precedingId: number | undefined;
   followingId: number | undefined;
 }
 
-/** Returns the context of each run of name terms in `profile` that shares no term with `other`. */
-function listUnsharedNames(profile: HeadlineProfile, other: HeadlineProfile): NameContext[] {
-  const { termIds, termKinds } = profile;
-  const contexts: NameContext[] = [];
-  let precedingId: number | undefined;
-  let isShared = false;
-  termIds.forEach((termId, index) => {
-    if (termKinds[index] !== 'name') {
-      precedingId = termId;
-      isShared = false;
-      return;
+function listNames({ termIds, termKinds }: HeadlineProfile): Name[] {
+  const names: Name[] = [];
+  let startIndex = 0;
+  termKinds.forEach((kind, index) => {
+    if (kind !== 'name') {
+      startIndex = index + 1;
+    } else if (termKinds[index + 1] !== 'name') {
+      names.push({
+        termIds: termIds.slice(startIndex, index + 1),
+        precedingId: startIndex > 0 ? termIds[startIndex - 1] : undefined,
+        followingId: termIds[index + 1],
+      });
     }
-    isShared ||= other.termIds.includes(termId);
-    const isEndOfName = termKinds[index + 1] !== 'name';
-    if (isEndOfName && !isShared) contexts.push({ precedingId, followingId: termIds[index + 1] });
   });
-  return contexts;
+  return names;
+}
+
+function isAbsentFrom(profile: HeadlineProfile, name: Name): boolean {
+  return !name.termIds.some((termId) => profile.termIds.includes(termId));
+}
+
+/** Tests whether both names are first, follow the same term or precede the same term. */
+function hasSamePosition(left: Name, right: Name): boolean {
+  return (
+    left.precedingId === right.precedingId ||
+    (left.followingId !== undefined && left.followingId === right.followingId)
+  );
 }
 
 /**
- * Tests whether the headlines put different names in the same position: first, after the same term
- * ("to buy Northwind", "to buy Contoso") or before the same term ("Okafor sentenced", "Ruiz
- * sentenced"). Names in other positions are details that one outlet mentions and another omits.
+ * Tests whether one headline replaces a name of the other: the only thing that identifies its subject, or one in the same
+ * position, as in "Acme to buy Northwind" and "Acme to buy Contoso". Other differing names are
+ * details that one outlet mentions and another omits.
  */
 export function hasNameSubstitution(left: HeadlineProfile, right: HeadlineProfile): boolean {
-  const rightNames = listUnsharedNames(right, left);
-  return listUnsharedNames(left, right).some(({ precedingId, followingId }) =>
-    rightNames.some(
-      (rightName) =>
-        rightName.precedingId === precedingId ||
-        (followingId !== undefined && rightName.followingId === followingId),
-    ),
+  const leftNames = listNames(left);
+  const rightNames = listNames(right);
+  const isSoleIdentifier =
+    leftNames.length === 1 && rightNames.length === 1 && !hasSharedProperNoun(left, right);
+  return leftNames.some(
+    (leftName) =>
+      isAbsentFrom(right, leftName) &&
+      rightNames.some(
+        (rightName) =>
+          isAbsentFrom(left, rightName) &&
+          (isSoleIdentifier || hasSamePosition(leftName, rightName)),
+      ),
   );
 }

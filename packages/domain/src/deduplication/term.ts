@@ -1,6 +1,7 @@
 import { hashToken } from './hash-token';
 
-export type TermKind = 'boilerplate' | 'word' | 'city' | 'state' | 'country' | 'name';
+export type TermKind =
+  'boilerplate' | 'word' | 'city' | 'state' | 'country' | 'possibleName' | 'name';
 
 /** A word or phrase of a headline. Its inflections and synonyms have the same `id`. */
 export interface Term {
@@ -14,6 +15,7 @@ export const WEIGHT_BY_TERM_KIND: Readonly<Record<TermKind, number>> = {
   city: 1.2,
   state: 1.2,
   country: 1.2,
+  possibleName: 1.5,
   name: 1.5,
 };
 export const AMOUNT_WEIGHT = 2;

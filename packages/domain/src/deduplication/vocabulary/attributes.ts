@@ -1,7 +1,7 @@
 import type { CategoryKey } from '../../categories/category';
 
 /** A property that has one value per event, so headlines with different values conflict. */
-interface Attribute {
+export interface Attribute {
   name: string;
   /** Defaults to every category. */
   categories?: CategoryKey[];
@@ -37,14 +37,21 @@ const DEAL_STAGE: Attribute = {
   ],
 };
 
-const DEFENDANT: Attribute = {
-  name: 'defendant',
+const SANCTION_DIRECTION: Attribute = {
+  name: 'sanction direction',
+  categories: ['laundering_sanctions'],
   values: [
-    ['man', /\bman (?:sentenced|pleads|admits|convicted|charged|indicted|arrested|accused|gets)/],
-    [
-      'woman',
-      /\bwoman (?:sentenced|pleads|admits|convicted|charged|indicted|arrested|accused|gets)/,
-    ],
+    ['lifted', /\b(?:lifts|lifted|eases|removes|waives) (?:\S+ ){0,3}sanction/],
+    ['imposed', /\b(?:imposes|imposed|slaps|tightens|expands) (?:\S+ ){0,3}sanction/],
+  ],
+};
+
+const PRICE_INDEX: Attribute = {
+  name: 'price index',
+  categories: ['rates'],
+  values: [
+    ['producer', /\b(?:ppi|wholesale|producer)\b/],
+    ['consumer', /\b(?:cpi|inflation|consumer prices)\b/],
   ],
 };
 
@@ -72,4 +79,38 @@ const RATE_PRODUCT: Attribute = {
   ],
 };
 
-export const ATTRIBUTES = [LEGAL_STAGE, DEAL_STAGE, DEFENDANT, RATE_DIRECTION, RATE_PRODUCT];
+export const ATTRIBUTES = [
+  LEGAL_STAGE,
+  DEAL_STAGE,
+  SANCTION_DIRECTION,
+  PRICE_INDEX,
+  RATE_DIRECTION,
+  RATE_PRODUCT,
+];
+
+const CASE_VERB = 'sentenced|gets|pleads|admits|convicted|found|charged|indicted|arrested|accused';
+
+/** Each of `nouns` is a value when it is the subject of a verb such as "sentenced". */
+function createDefendantAttribute(name: string, nouns: string[]): Attribute {
+  return {
+    name,
+    values: nouns.map((noun) => [noun, new RegExp(`\\b(?:${noun}) (?:${CASE_VERB})`)]),
+  };
+}
+
+/** Attributes of a headline that has a legal stage. */
+export const CASE_ATTRIBUTES = [
+  createDefendantAttribute('defendant gender', ['man', 'woman']),
+  createDefendantAttribute('defendant title', ['ceo', 'cfo', 'coo']),
+  createDefendantAttribute('defendant occupation', [
+    'doctor|physician|surgeon',
+    'nurse',
+    'dentist',
+    'pharmacist',
+    'lawyer|attorney',
+    'accountant|bookkeeper|cpa|preparer',
+    'pastor',
+    'mayor',
+    'sheriff',
+  ]),
+];

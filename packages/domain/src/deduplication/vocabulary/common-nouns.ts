@@ -8,6 +8,11 @@ export const PARTY_DESCRIPTIONS = `adviser agency airline app automaker broker c
 
 /** Ordinary words of these topics that are too recent or too specialized for the dictionary. */
 export const TRADE_WORDS = `agentic antitrust biopharma biotech bitcoin blockchain chipmaker cyber
-  cybercrime cybersecurity deepfake dementia fintech influencer mortgage multibillion multistate oncology
+  cybercrime cybersecurity deepfake fintech influencer multibillion multistate oncology
   online opioid pharma phishing ransomware refinance robocall smartphone stablecoin tech telecom
   telehealth telemarketing telemedicine transnational website whistleblower`.split(/\s+/);
+
+/** Words that are always capitalized but identify no party. */
+export const CAPITALIZED_WORDS = `january february march april june july august september october
+  november december monday tuesday wednesday thursday friday saturday sunday america american
+  house president senate`.split(/\s+/);

@@ -1,8 +1,10 @@
-/** Each entry is a state, followed by its unambiguous abbreviations. */
-export const STATE_GROUPS = `alabama, ala; alaska; arizona, ariz, az; arkansas; california, calif;
-  colorado, colo; connecticut, conn, ct; delaware; florida, fla, fl; georgia, ga; hawaii; idaho;
+/** Each entry is a state, followed by its abbreviations and by areas that overlap its cities. */
+export const STATE_GROUPS = `alabama, ala; alaska; arizona, ariz, az; arkansas;
+  california, calif, la, bay area, bel air, beverly hills, malibu;
+  colorado, colo; connecticut, conn, ct; delaware; florida, fla, fl; georgia; hawaii; idaho;
   illinois, il; indiana; iowa; kansas; kentucky, ky; louisiana; maine; maryland; massachusetts;
-  michigan, mich; minnesota, minn, mn; mississippi; missouri; montana; nebraska, neb; nevada, nev;
+  michigan, mich; minnesota, minn, mn, twin cities;
+  mississippi; missouri; montana; nebraska, neb; nevada, nev;
   new hampshire, nh; new jersey, nj; new mexico, nm; new york, ny, nyc, new york city;
   north carolina, nc; north dakota; ohio; oklahoma, okla; oregon; pennsylvania, pa; puerto rico;
   rhode island, ri; south carolina, sc; south dakota; tennessee, tenn; texas, tx; utah; vermont, vt;
@@ -15,7 +17,7 @@ export const CITIES_BY_STATE: Readonly<Record<string, string>> = {
   arizona: 'phoenix, tucson, scottsdale',
   arkansas: 'little rock',
   california:
-    'los angeles, san francisco, san diego, san jose, sacramento, fresno, bakersfield, bay area, beverly hills, malibu, montecito',
+    'los angeles, san francisco, san diego, san jose, sacramento, fresno, bakersfield, montecito',
   colorado: 'denver, aspen',
   connecticut: 'hartford, new haven, bridgeport, stamford',
   florida:
@@ -32,7 +34,7 @@ export const CITIES_BY_STATE: Readonly<Record<string, string>> = {
   maryland: 'baltimore',
   massachusetts: 'boston, worcester, cape cod',
   michigan: 'detroit, grand rapids, ann arbor, lansing',
-  minnesota: 'minneapolis, st paul, twin cities',
+  minnesota: 'minneapolis, st paul',
   missouri: 'st louis, kansas city',
   nebraska: 'omaha',
   nevada: 'las vegas, reno',
