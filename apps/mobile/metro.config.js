@@ -10,4 +10,5 @@ if (process.env.NODE_ENV === 'production' && !/^https?:\/\/\S+$/.test(apiUrl)) {
   );
 }
 
-module.exports = getDefaultConfig(__dirname);
+// Babel inlines `apiUrl`, so a cache that ignored it would put the previous address in a release.
+module.exports = { ...getDefaultConfig(__dirname), cacheVersion: apiUrl };

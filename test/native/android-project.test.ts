@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
 
-import { APP_DIRECTORY, prebuildProject } from './prebuild-project';
+import { APP_DIRECTORY, COMMAND_TIMEOUT_MS, prebuildProject } from './prebuild-project';
 
 const { AndroidConfig } = createRequire(import.meta.url)('expo/config-plugins');
 
@@ -85,14 +85,18 @@ test('raises the size limit of the AsyncStorage database', () => {
   );
 });
 
-test('does not link expo-widgets, which conflicts with the Android widget library', async () => {
-  const { stdout } = await execa(
-    'expo-modules-autolinking',
-    ['resolve', '--platform', 'android', '--json'],
-    { cwd: APP_DIRECTORY, preferLocal: true },
-  );
-  const packageNames = JSON.parse(stdout).modules.map((module) => module.packageName);
+test(
+  'does not link expo-widgets, which conflicts with the Android widget library',
+  async () => {
+    const { stdout } = await execa(
+      'expo-modules-autolinking',
+      ['resolve', '--platform', 'android', '--json'],
+      { cwd: APP_DIRECTORY, preferLocal: true },
+    );
+    const packageNames = JSON.parse(stdout).modules.map((module) => module.packageName);
 
-  expect(packageNames).toContain('expo-notifications');
-  expect(packageNames).not.toContain('expo-widgets');
-});
+    expect(packageNames).toContain('expo-notifications');
+    expect(packageNames).not.toContain('expo-widgets');
+  },
+  COMMAND_TIMEOUT_MS,
+);

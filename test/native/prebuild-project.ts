@@ -4,8 +4,9 @@ import { tmpdir } from 'node:os';
 import { join, relative } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-export const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
+const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 export const APP_DIRECTORY = join(REPOSITORY_DIRECTORY, 'apps/mobile');
+export const COMMAND_TIMEOUT_MS = 120_000;
 
 const GENERATED_DIRECTORIES = ['android', 'ios', 'dist', 'node_modules', '.expo'];
 

@@ -1,9 +1,10 @@
+import { execa } from 'execa';
 import { existsSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
-import { APP_DIRECTORY, runExpoCommand } from './prebuild-project';
+import { APP_DIRECTORY, COMMAND_TIMEOUT_MS, runExpoCommand } from './prebuild-project';
 
 const OUTPUT_DIRECTORY = join(APP_DIRECTORY, 'dist');
 
@@ -36,11 +37,28 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
   });
 });
 
-test('a release export fails without EXPO_PUBLIC_API_URL', async () => {
-  const outputDirectory = mkdtempSync(join(tmpdir(), 'dollar-docket-export-'));
-  onTestFinished(() => rmSync(outputDirectory, { recursive: true, force: true }));
+test(
+  'a release export fails without EXPO_PUBLIC_API_URL',
+  async () => {
+    const outputDirectory = mkdtempSync(join(tmpdir(), 'dollar-docket-export-'));
+    onTestFinished(() => rmSync(outputDirectory, { recursive: true, force: true }));
 
-  await expect(
-    runExpoCommand(APP_DIRECTORY, ['export', '--output-dir', outputDirectory]),
-  ).rejects.toThrow('A release build requires EXPO_PUBLIC_API_URL');
-});
+    await expect(
+      runExpoCommand(APP_DIRECTORY, ['export', '--output-dir', outputDirectory]),
+    ).rejects.toThrow('A release build requires EXPO_PUBLIC_API_URL');
+  },
+  COMMAND_TIMEOUT_MS,
+);
+
+test(
+  'the Metro cache version changes with EXPO_PUBLIC_API_URL',
+  async () => {
+    const { stdout } = await execa('node', ['--print', 'require("./metro.config").cacheVersion'], {
+      cwd: APP_DIRECTORY,
+      env: { EXPO_PUBLIC_API_URL: 'https://staging.example' },
+    });
+
+    expect(stdout).toBe('https://staging.example');
+  },
+  COMMAND_TIMEOUT_MS,
+);
