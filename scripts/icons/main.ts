@@ -1,12 +1,11 @@
 import { fileURLToPath } from 'node:url';
-import { chromium } from 'playwright-core';
-import which from 'which';
 
+import { launchChromium } from '../../dev/preview/launch-chromium';
 import { IMAGE_ASSETS } from './image-assets';
 
 const OUTPUT_DIRECTORY = new URL('../../apps/mobile/assets/', import.meta.url);
 
-const browser = await chromium.launch({ executablePath: await which('chromium') });
+const browser = await launchChromium();
 try {
   const page = await browser.newPage();
   for (const [fileName, { svg, size }] of Object.entries(IMAGE_ASSETS)) {
