@@ -1,8 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
 
 import type { Article } from '../articles/article';
-import type { HeadlineProfile } from './headline-profile';
-import type { HashedHeadline } from './hash-headline';
+import type { HashedHeadline } from './near-duplicates/hash-headline';
+import type { HeadlineProfile } from './profiles/headline-profile';
 
 export const MERGE_WINDOW_MS = 48 * millisecondsInHour;
 

@@ -2,8 +2,8 @@ import { differenceInHours } from 'date-fns/differenceInHours';
 
 import type { Article } from '../articles/article';
 import { groupBy } from '../collections/group-by';
-import { extractTerms } from './extract-terms';
-import { isExplainerHeadline } from './headline-profile';
+import { extractTerms } from './profiles/extract-terms';
+import { isExplainerHeadline } from './profiles/headline-profile';
 import { selectTopKeys } from './select-top-keys';
 
 /** An amount in a smaller fraction of the headlines is a side detail, not the story's amount. */

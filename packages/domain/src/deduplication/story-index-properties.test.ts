@@ -6,7 +6,7 @@ import { expect, test } from 'vitest';
 import { createArticle, FIRST_PUBLISHED_AT } from '../../../../test/support/article-factory';
 import type { Article } from '../articles/article';
 import { normalizeHeadline } from '../headlines/normalize-headline';
-import { calculateJaccardSimilarity } from './jaccard-similarity';
+import { calculateJaccardSimilarity } from './near-duplicates/jaccard-similarity';
 import { StoryIndex, type StoryAssignment } from './story-index';
 
 const PROPERTY_OPTIONS = { seed: 20260303, numRuns: 50 };

@@ -2,11 +2,11 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Article } from '../articles/article';
 import { STORY_RETENTION_DAYS } from '../stories/story';
-import { EventIndex } from './event-index';
-import { hashHeadline, type HashedHeadline } from './hash-headline';
-import { createHeadlineProfile, type HeadlineProfile } from './headline-profile';
+import { EventIndex } from './events/event-index';
 import type { IndexedArticle, IndexedStory } from './indexed-story';
-import { NearDuplicateIndex } from './near-duplicate-index';
+import { hashHeadline, type HashedHeadline } from './near-duplicates/hash-headline';
+import { NearDuplicateIndex } from './near-duplicates/near-duplicate-index';
+import { createHeadlineProfile, type HeadlineProfile } from './profiles/headline-profile';
 
 /** Only the first headlines of a story define its event, which bounds both cost and topic drift. */
 const MAX_PROFILE_COUNT = 12;

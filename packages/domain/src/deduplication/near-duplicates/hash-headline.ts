@@ -1,5 +1,5 @@
-import { normalizeHeadline } from '../headlines/normalize-headline';
-import { hashToken } from './hash-token';
+import { normalizeHeadline } from '../../headlines/normalize-headline';
+import { hashToken } from '../hash-token';
 
 export interface HashedHeadline {
   normalizedHeadline: string;

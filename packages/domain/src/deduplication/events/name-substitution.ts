@@ -1,5 +1,5 @@
+import type { HeadlineProfile } from '../profiles/headline-profile';
 import { hasSharedProperNoun } from './event-similarity';
-import type { HeadlineProfile } from './headline-profile';
 
 /** A run of name terms, such as "Northwind Freight". */
 interface Name {
@@ -39,7 +39,7 @@ function hasSamePosition(left: Name, right: Name): boolean {
 }
 
 /**
- * Tests whether one headline replaces a name of the other: the only thing that identifies its subject, or one in the same
+ * Tests whether one headline replaces a name of the other: its only name, or one in the same
  * position, as in "Acme to buy Northwind" and "Acme to buy Contoso". Other differing names are
  * details that one outlet mentions and another omits.
  */

@@ -1,13 +1,9 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { hasLegalStage } from '../profiles/extract-facts';
+import type { HeadlineProfile } from '../profiles/headline-profile';
 import { findEqualAmount } from './compare-amounts';
-import {
-  calculateEventSimilarity,
-  hasSharedProperNoun,
-  type RarityByKey,
-} from './event-similarity';
-import { hasLegalStage } from './extract-facts';
-import type { HeadlineProfile } from './headline-profile';
+import { calculateEventSimilarity, hasSharedProperNoun, type RarityById } from './event-similarity';
 
 export const MIN_MATCH_SCORE = 0.23;
 
@@ -24,7 +20,7 @@ const COVERAGE_BONUS_PER_DOUBLING = 0.04;
 const FIRST_COVERAGE_DURATION_DAYS = 0.8;
 
 /** Returns 0 if the headlines share a name or a location. */
-function calculateAnonymityPenalty(left: HeadlineProfile, right: HeadlineProfile): number {
+function calculateNoSharedNamePenalty(left: HeadlineProfile, right: HeadlineProfile): number {
   if (hasSharedProperNoun(left, right)) return 0;
   const isUnidentifiedCase =
     (hasLegalStage(left.facts) || hasLegalStage(right.facts)) &&
@@ -52,13 +48,13 @@ export function calculateMatchScore(
   profile: HeadlineProfile,
   storyProfiles: readonly HeadlineProfile[],
   ageMs: number,
-  rarityByKey: RarityByKey,
+  rarityById: RarityById,
 ): number {
   const ageDays = ageMs / millisecondsInDay;
   const similarities = storyProfiles.map(
     (other) =>
-      calculateEventSimilarity(profile, other, rarityByKey) -
-      calculateAnonymityPenalty(profile, other) -
+      calculateEventSimilarity(profile, other, rarityById) -
+      calculateNoSharedNamePenalty(profile, other) -
       (other.outletDomain === profile.outletDomain ? SAME_OUTLET_PENALTY : 0),
   );
   const hasNewDevelopment =

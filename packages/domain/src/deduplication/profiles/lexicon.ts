@@ -1,11 +1,11 @@
 import { stemmer } from 'stemmer';
 
-import { groupBy } from '../collections/group-by';
+import { groupBy } from '../../collections/group-by';
+import { BOILERPLATE_WORDS } from '../vocabulary/boilerplate';
+import { CAPITALIZED_WORDS, PARTY_DESCRIPTIONS, TRADE_WORDS } from '../vocabulary/common-nouns';
+import { CITIES_BY_STATE, COUNTRY_GROUPS, STATE_GROUPS } from '../vocabulary/locations';
+import { COMPANY_ALIAS_GROUPS, SYNONYM_GROUPS } from '../vocabulary/synonyms';
 import { createTerm, type Term, type TermKind } from './term';
-import { BOILERPLATE_WORDS } from './vocabulary/boilerplate';
-import { CAPITALIZED_WORDS, PARTY_DESCRIPTIONS, TRADE_WORDS } from './vocabulary/common-nouns';
-import { CITIES_BY_STATE, COUNTRY_GROUPS, STATE_GROUPS } from './vocabulary/locations';
-import { COMPANY_ALIAS_GROUPS, SYNONYM_GROUPS } from './vocabulary/synonyms';
 
 /** One word or phrase of the vocabulary. */
 export interface LexiconEntry {

@@ -1,6 +1,6 @@
+import { listFactValues } from '../profiles/extract-facts';
+import type { HeadlineProfile } from '../profiles/headline-profile';
 import { hasCompatibleAmount } from './compare-amounts';
-import { listFactValues } from './extract-facts';
-import type { HeadlineProfile } from './headline-profile';
 import { hasNameSubstitution } from './name-substitution';
 
 /** A funding round has two amounts, the sum raised and the valuation. A headline may state either. */

@@ -1,6 +1,6 @@
 import { millisecondsInHour, monthsInYear } from 'date-fns/constants';
 
-import type { Article } from '../articles/article';
+import type { Article } from '../../articles/article';
 
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 const MONTH_SUFFIX = 'r?uary|ch|il|e|y|ust|t|t?ember|ober';

@@ -1,10 +1,10 @@
-import { listAmounts } from '../amounts/extract-amount';
-import type { Article } from '../articles/article';
-import type { CategoryKey } from '../categories/category';
+import { listAmounts } from '../../amounts/extract-amount';
+import type { Article } from '../../articles/article';
+import type { CategoryKey } from '../../categories/category';
+import { DEVELOPMENTS } from '../vocabulary/developments';
 import { extractFacts, type Fact } from './extract-facts';
 import { extractTerms } from './extract-terms';
 import { AMOUNT_WEIGHT, WEIGHT_BY_TERM_KIND, type TermKind } from './term';
-import { DEVELOPMENTS } from './vocabulary/developments';
 
 const EXPLAINER =
   /\?|^(?:analysis|explainer|how|opinion|what|why)\b|\b(?:here['\u2019]s|what to)\b/i;

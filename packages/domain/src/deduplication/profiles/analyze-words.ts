@@ -1,9 +1,9 @@
 import { stemmer } from 'stemmer';
 
-import { normalizeHeadline } from '../headlines/normalize-headline';
+import { normalizeHeadline } from '../../headlines/normalize-headline';
+import { COMMON_WORDS, UNCOMMON_WORDS } from '../vocabulary/dictionary';
+import { STOP_WORDS } from '../vocabulary/stop-words';
 import { listLexiconEntries, type LexiconEntry } from './lexicon';
-import { COMMON_WORDS, UNCOMMON_WORDS } from './vocabulary/dictionary';
-import { STOP_WORDS } from './vocabulary/stop-words';
 
 export interface Word {
   /** Normalized, without a possessive suffix. */

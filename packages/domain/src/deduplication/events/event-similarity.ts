@@ -1,6 +1,6 @@
+import { findTermKind, type HeadlineProfile } from '../profiles/headline-profile';
+import { AMOUNT_WEIGHT, getAmountId, isProperNoun, WEIGHT_BY_TERM_KIND } from '../profiles/term';
 import { findEqualAmount } from './compare-amounts';
-import { findTermKind, type HeadlineProfile } from './headline-profile';
-import { AMOUNT_WEIGHT, getAmountId, isProperNoun, WEIGHT_BY_TERM_KIND } from './term';
 
 /** Added to the denominator, so that two shared words cannot match a very short headline. */
 const SMOOTHING_WEIGHT = 3;

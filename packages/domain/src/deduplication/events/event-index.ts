@@ -1,13 +1,13 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { isWithinMergeWindow, type IndexedHeadline, type IndexedStory } from '../indexed-story';
+import { PostingIndex, type Partition, type Posting } from '../posting-index';
+import type { HeadlineProfile } from '../profiles/headline-profile';
+import { getAmountId } from '../profiles/term';
+import { selectTopKeys } from '../select-top-keys';
 import { isMergeBlocked } from './blocking-rules';
 import type { RarityById } from './event-similarity';
-import type { HeadlineProfile } from './headline-profile';
-import { isWithinMergeWindow, type IndexedHeadline, type IndexedStory } from './indexed-story';
 import { calculateMatchScore, MIN_MATCH_SCORE } from './match-score';
-import { PostingIndex, type Partition, type Posting } from './posting-index';
-import { selectTopKeys } from './select-top-keys';
-import { getAmountId } from './term';
 
 /** UTC days relative to the article's. Candidates are read nearest day first. */
 const CANDIDATE_DAY_OFFSETS = [0, -1, 1, -2, 2];
@@ -60,8 +60,9 @@ export class EventIndex {
 
   findMatchingStory(profile: HeadlineProfile, publishedTime: number): IndexedStory | undefined {
     const rarityById = this.#calculateRarities(profile, publishedTime);
+    const sharedRarityByStory = this.#sumSharedRarities(rarityById, publishedTime);
     const rankByStory = new Map<IndexedStory, number>();
-    for (const story of this.#listCandidates(rarityById, publishedTime)) {
+    for (const story of selectTopKeys(sharedRarityByStory, MAX_CANDIDATE_COUNT)) {
       const ageMs = Math.abs(publishedTime - story.earliestTime);
       const score = calculateMatchScore(profile, story.profiles, ageMs, rarityById);
       if (score < MIN_MATCH_SCORE || isMergeBlocked(profile, story.profiles)) continue;
@@ -89,10 +90,10 @@ export class EventIndex {
   }
 
   /**
-   * Returns the stories with the highest total rarity of shared keys. It reads the rarest keys
-   * first, and stops at the first list that would exceed `MAX_SCANNED_POSTING_COUNT`.
+   * Returns the total rarity of the keys that each story in the window shares. It reads the rarest
+   * keys first, and stops at the first list that would exceed `MAX_SCANNED_POSTING_COUNT`.
    */
-  #listCandidates(rarityById: RarityById, publishedTime: number): IndexedStory[] {
+  #sumSharedRarities(rarityById: RarityById, publishedTime: number): Map<IndexedStory, number> {
     const days = this.#listDays(publishedTime, CANDIDATE_DAY_OFFSETS);
     const totalByStory = new Map<IndexedStory, number>();
     let scannedCount = 0;
@@ -100,13 +101,13 @@ export class EventIndex {
       for (const day of days) {
         const headlines = day.entriesByKey.get(key) ?? [];
         scannedCount += headlines.length;
-        if (scannedCount > MAX_SCANNED_POSTING_COUNT) break;
+        if (scannedCount > MAX_SCANNED_POSTING_COUNT) return totalByStory;
         for (const { story } of headlines) {
           if (!isWithinMergeWindow(story, publishedTime)) continue;
           totalByStory.set(story, (totalByStory.get(story) ?? 0) + rarity);
         }
       }
     }
-    return selectTopKeys(totalByStory, MAX_CANDIDATE_COUNT);
+    return totalByStory;
   }
 }

@@ -1,8 +1,8 @@
-import type { Article } from '../articles/article';
-import { CATEGORIES } from '../categories/category';
+import type { Article } from '../../articles/article';
+import { CATEGORIES } from '../../categories/category';
+import { ATTRIBUTES, CASE_ATTRIBUTES, LEGAL_STAGE, type Attribute } from '../vocabulary/attributes';
 import { extractDates, extractPrisonYears, extractRates } from './extract-figures';
 import type { Term } from './term';
-import { ATTRIBUTES, CASE_ATTRIBUTES, LEGAL_STAGE, type Attribute } from './vocabulary/attributes';
 
 /** A value that a headline states for an attribute, such as "plea" for "legal stage". */
 export interface Fact {

@@ -1,4 +1,4 @@
-import { hashToken } from './hash-token';
+import { hashToken } from '../hash-token';
 
 export type TermKind =
   'boilerplate' | 'word' | 'city' | 'state' | 'country' | 'possibleName' | 'name';

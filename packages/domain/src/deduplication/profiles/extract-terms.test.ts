@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 
+import { COUNTRY_GROUPS, STATE_GROUPS, CITIES_BY_STATE } from '../vocabulary/locations';
+import { COMPANY_ALIAS_GROUPS, SYNONYM_GROUPS } from '../vocabulary/synonyms';
 import { extractTerms } from './extract-terms';
-import { COUNTRY_GROUPS, STATE_GROUPS, CITIES_BY_STATE } from './vocabulary/locations';
-import { COMPANY_ALIAS_GROUPS, SYNONYM_GROUPS } from './vocabulary/synonyms';
 
 function listTermIds(headline: string) {
   return extractTerms(headline).map((term) => term.id);

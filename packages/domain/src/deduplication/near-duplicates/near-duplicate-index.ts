@@ -1,17 +1,17 @@
-import type { HashedHeadline } from './hash-headline';
 import {
   isWithinMergeWindow,
   MERGE_WINDOW_MS,
   type IndexedHeadline,
   type IndexedStory,
-} from './indexed-story';
+} from '../indexed-story';
+import { PostingIndex, type Partition, type Posting } from '../posting-index';
+import type { HashedHeadline } from './hash-headline';
 import {
   calculateJaccardSimilarity,
   calculateMinSharedCount,
   listComparableSizes,
   MIN_JACCARD_SIMILARITY,
 } from './jaccard-similarity';
-import { PostingIndex, type Partition, type Posting } from './posting-index';
 
 /** The search ends after this many matches, because a story can have thousands of variants. */
 const MAX_MATCH_COUNT = 8;
