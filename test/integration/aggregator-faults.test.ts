@@ -1,8 +1,9 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isEqual } from 'date-fns/isEqual';
 import { gzipSync } from 'node:zlib';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 import { getFilePath } from '../../dev/stub-aggregator/article-list-file';
+import { GdeltAggregator } from '../../server/src/aggregator/gdelt-aggregator';
 import { listStoredArticles, publishGeneratedFiles } from '../support/generated-files';
 import {
   createRecord,
@@ -12,17 +13,23 @@ import {
   START_TIME,
   TAX_HEADLINE,
 } from '../support/ingestion-fixture';
+import { waitUntil } from '../support/wait-until';
 
 const createFixture = setUpIngestionFixture();
 
-/** Runs ingestion at each interval, and returns the minutes of the runs that sent a request. */
-async function listRequestMinutes({ aggregator, clock, ingestFiles }, durationMinutes, path?) {
+/**
+ * Runs ingestion at each interval, and returns the minutes of the runs that requested `fileTime`,
+ * or else any file. Observes the client, because an aborted request can reach the stub late.
+ */
+async function listRequestMinutes({ clock, ingestFiles }, durationMinutes, fileTime?) {
+  const readFile = vi.spyOn(GdeltAggregator.prototype, 'readFile');
+  onTestFinished(() => readFile.mockRestore());
   const requestMinutes = [];
-  for (let elapsed = 0; elapsed <= durationMinutes; elapsed += INTERVAL_MINUTES) {
+  for (let minute = 0; minute <= durationMinutes; minute += INTERVAL_MINUTES) {
+    readFile.mockClear();
     await ingestFiles();
-    const paths = aggregator.requestedPaths.splice(0);
-    if (path ? paths.includes(path) : paths.length > 0) {
-      requestMinutes.push(differenceInMinutes(clock.getCurrentTime(), START_TIME));
+    if (readFile.mock.calls.some(([time]) => !fileTime || isEqual(time, fileTime))) {
+      requestMinutes.push(minute);
     }
     clock.advanceTime({ minutes: INTERVAL_MINUTES });
   }
@@ -49,6 +56,25 @@ test.each([
 
   const listUrls = (articles) => articles.map((article) => article.url).toSorted();
   expect(listUrls(await listStoredArticles(database))).toEqual(listUrls(expectedArticles));
+});
+
+test('reports an aggregator that never answers, and ingests its file on the retry', async () => {
+  const { aggregator, clock, fetchJson, ingestFiles, publishFile } = await createFixture();
+  publishFile(1, [createRecord(TAX_HEADLINE)]);
+  aggregator.setFault({ type: 'no-response' });
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  onTestFinished(() => vi.useRealTimers());
+  const run = ingestFiles();
+  await waitUntil(() => aggregator.requestedPaths.length > 0);
+  vi.advanceTimersByTime(30_000);
+  await run;
+  expect((await fetchJson('/health')).status).toBe('aggregator_down');
+
+  aggregator.setFault(null);
+  clock.advanceTime({ minutes: INTERVAL_MINUTES });
+  await ingestFiles();
+
+  expect(await fetchJson('/health')).toMatchObject({ status: 'ok', storyCount: 1 });
 });
 
 test('doubles the delay after each failed run, up to eight intervals', async () => {
@@ -81,7 +107,7 @@ test('retries a permanently bad file with its own backoff', async () => {
   const fixture = await createFixture();
   fixture.aggregator.setFault({ type: 'html' }, START_TIME);
 
-  expect(await listRequestMinutes(fixture, 40, getFilePath(START_TIME))).toEqual([0, 5, 15, 35]);
+  expect(await listRequestMinutes(fixture, 40, START_TIME)).toEqual([0, 5, 15, 35]);
 });
 
 test('ingests the file after a bad one in the same run', async () => {

@@ -61,6 +61,7 @@ test.each([
   ['unexpected status=204', { type: 'status', statusCode: 204 }],
   ['incorrect header check', { type: 'html' }],
   ['unexpected end of file', { type: 'truncated-gzip' }],
+  ['unexpected end of file', { type: 'bytes', body: Buffer.alloc(0) }],
   ['file exceeds maxLineCount=200000', { type: 'bytes', body: gzipSync('\n'.repeat(200_001)) }],
 ])('rejects with "%s"', async (expectedMessage, fault) => {
   stub.setFault(fault);

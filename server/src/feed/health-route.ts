@@ -1,8 +1,11 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { FastifyInstance } from 'fastify';
 
 import type { Clock } from '../clock';
-import { isAggregatorSilent } from '../ingestion/ingestion-state';
 import type { FeedState, FeedStore } from './feed-store';
+
+/** Files appear every quarter hour, but single quarter hours are sometimes missing. */
+const MAX_SILENCE_MS = millisecondsInHour;
 
 export interface Health {
   status: 'ok' | 'starting' | 'database_down' | 'aggregator_down' | 'aggregator_silent';
@@ -14,7 +17,8 @@ function getStatus({ hasRefreshFailed, ingestion }: FeedState, now: Date): Healt
   if (hasRefreshFailed) return 'database_down';
   if (ingestion.lastRunAt === null) return 'starting';
   if (ingestion.consecutiveFailureCount > 0) return 'aggregator_down';
-  return isAggregatorSilent(ingestion, now) ? 'aggregator_silent' : 'ok';
+  const silenceMs = now.getTime() - (ingestion.lastIngestedAt?.getTime() ?? 0);
+  return silenceMs > MAX_SILENCE_MS ? 'aggregator_silent' : 'ok';
 }
 
 /** Answers 200 with every status, because the instance can serve the feed in all of them. */

@@ -5,6 +5,8 @@ import type { Database, Tables } from '../database/tables';
 
 /** A file can appear this long after its minute. */
 const MAX_PUBLICATION_DELAY_MS = 30 * millisecondsInMinute;
+/** Files normally appear every quarter hour. */
+const MAX_REGULAR_GAP_MS = 20 * millisecondsInMinute;
 
 export interface PendingFile {
   fileTime: Date;
@@ -67,12 +69,21 @@ export async function saveAbsentFiles(
   `.execute(database);
 }
 
-/** Makes the minutes that were found absent from `start` until before `end` pending again. */
-export async function resetAbsentFiles(database: Database, start: Date, end: Date): Promise<void> {
+/**
+ * An outage can look like absent files. If no file was read for unusually long before
+ * `runStartedAt`, the minutes that were found absent in that gap become pending once more.
+ */
+export async function resetAbsentFilesAfterGap(
+  database: Database,
+  lastIngestedAt: Date | null,
+  runStartedAt: Date,
+): Promise<void> {
+  const gapStart = lastIngestedAt ?? new Date(0);
+  if (runStartedAt.getTime() - gapStart.getTime() <= MAX_REGULAR_GAP_MS) return;
   await database
     .deleteFrom('aggregatorFiles')
     .where('status', '=', 'absent')
-    .where('updatedAt', '>=', start)
-    .where('updatedAt', '<', end)
+    .where('updatedAt', '>=', gapStart)
+    .where('updatedAt', '<', runStartedAt)
     .execute();
 }

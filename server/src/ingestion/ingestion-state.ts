@@ -1,9 +1,4 @@
-import { millisecondsInHour } from 'date-fns/constants';
-
 import type { Database, Tables } from '../database/tables';
-
-/** Files appear every quarter hour, but single quarter hours are sometimes missing. */
-const MAX_SILENCE_MS = millisecondsInHour;
 
 export type IngestionState = Tables['ingestionState'];
 
@@ -16,8 +11,4 @@ export async function updateIngestionState(
   changes: Partial<IngestionState>,
 ): Promise<void> {
   await database.updateTable('ingestionState').set(changes).execute();
-}
-
-export function isAggregatorSilent({ lastIngestedAt }: IngestionState, now: Date): boolean {
-  return lastIngestedAt === null || now.getTime() - lastIngestedAt.getTime() > MAX_SILENCE_MS;
 }

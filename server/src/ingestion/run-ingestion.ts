@@ -2,13 +2,13 @@ import { runWithAdvisoryLock } from '../database/advisory-lock';
 import type { Database } from '../database/tables';
 import { calculateRetryTime } from './calculate-retry-time';
 import { deleteExpiredRows } from './delete-expired-rows';
-import { resetAbsentFiles } from './file-progress';
+import { resetAbsentFilesAfterGap } from './file-progress';
 import {
   ingestPendingFiles,
   type IngestionContext,
   type IngestionSummary,
 } from './ingest-pending-files';
-import { isAggregatorSilent, readIngestionState, updateIngestionState } from './ingestion-state';
+import { readIngestionState, updateIngestionState } from './ingestion-state';
 
 /** A run fails if it is throttled, or if all of its requests fail. */
 function isFailedRun(summary: IngestionSummary): boolean {
@@ -34,10 +34,7 @@ export async function runIngestion(
 
     const summary = await ingestPendingFiles(connection, context, signal);
     const hasReadFile = summary.ingestedFileCount > 0;
-    if (hasReadFile && isAggregatorSilent(state, startedAt)) {
-      // An outage can look like absent files, so those minutes are requested once more.
-      await resetAbsentFiles(connection, state.lastIngestedAt ?? new Date(0), startedAt);
-    }
+    if (hasReadFile) await resetAbsentFilesAfterGap(connection, state.lastIngestedAt, startedAt);
 
     const finishedAt = clock.getCurrentTime();
     const failureCount = isFailedRun(summary) ? state.consecutiveFailureCount + 1 : 0;

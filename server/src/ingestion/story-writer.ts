@@ -1,3 +1,5 @@
+import type { Article } from '@dollar-docket/domain/articles/article';
+import { buildStory } from '@dollar-docket/domain/deduplication/build-story';
 import type { StoryIndex } from '@dollar-docket/domain/deduplication/story-index';
 
 import type { Clock } from '../clock';
@@ -7,10 +9,33 @@ import { deleteExpiredRows } from './delete-expired-rows';
 import { saveFileProgress } from './file-progress';
 import type { FileContent } from './read-file-content';
 import { restoreStoryIndex } from './restore-story-index';
-import { saveAssignments } from './save-assignments';
+import { upsertArticles, upsertStories } from './upsert-rows';
+import { writeInBatches } from './write-in-batches';
 
-/** Assigning one batch blocks the event loop, and requests are served between batches. */
-const BATCH_SIZE = 200;
+/** Assigns `articles` in `index`, and stores the added and corrected ones with their stories. */
+async function storeArticles(
+  transaction: Database,
+  index: StoryIndex,
+  articles: readonly Article[],
+  now: Date,
+  signal: AbortSignal,
+): Promise<void> {
+  const changedStoryIds = new Set<string>();
+  await writeInBatches(articles, signal, {
+    createRows: (batch) =>
+      batch
+        .map((article) => index.assignArticleToStory(article))
+        .filter((assignment) => assignment.status !== 'unchanged'),
+    writeRows: (assignments) => {
+      for (const { storyId } of assignments) changedStoryIds.add(storyId);
+      return upsertArticles(transaction, assignments, now);
+    },
+  });
+  await writeInBatches([...changedStoryIds], signal, {
+    createRows: (storyIds) => storyIds.map((id) => buildStory(id, index.listStoryArticles(id))),
+    writeRows: (stories) => upsertStories(transaction, stories),
+  });
+}
 
 /** Assigns articles to stories with an in-memory index, and keeps it equal to the stored data. */
 export class StoryWriter {
@@ -39,12 +64,7 @@ export class StoryWriter {
       index.evictExpiredStories(now);
       await deleteExpiredRows(transaction, now);
 
-      for (let offset = 0; offset < articles.length; offset += BATCH_SIZE) {
-        signal.throwIfAborted();
-        const batch = articles.slice(offset, offset + BATCH_SIZE);
-        const assignments = batch.map((article) => index.assignArticleToStory(article));
-        await saveAssignments(transaction, index, assignments, now);
-      }
+      await storeArticles(transaction, index, articles, now, signal);
       await saveFileProgress(transaction, {
         fileTime,
         status: 'ingested',

@@ -13,7 +13,7 @@ export const storiesMigration: Migration = {
 
       create table articles (
         id text primary key,
-        story_id text not null references stories on delete cascade,
+        story_id text not null references stories on delete cascade deferrable initially deferred,
         sequence bigint generated always as identity unique,
         url text not null,
         outlet_domain text not null,
