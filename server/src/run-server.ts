@@ -8,7 +8,7 @@ import { connectDatabase } from './database/connect-database';
 import { migrateDatabase } from './database/migrate-database';
 import type { Database } from './database/tables';
 import { outboxPushSender } from './notifications/outbox-push-sender';
-import { StartupError } from './startup-error';
+import { exitOnStartupError, StartupError } from './startup-error';
 
 /** Requests that are still open this long after a termination signal are disconnected. */
 const DRAIN_TIMEOUT_MS = 3_000;
@@ -70,8 +70,6 @@ export async function runServer(
     server.log.info({ signal: await terminationSignal }, 'server stopping');
     await stopServer(server, database);
   } catch (error) {
-    if (!(error instanceof StartupError)) throw error;
-    console.error(error.message);
-    process.exit(1);
+    exitOnStartupError(error);
   }
 }

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 
 import { DEFAULT_DATABASE_URL } from '../../dev/default-database-url';
+import { replaceDatabaseName } from '../../dev/runner/development-database';
 import { connectDatabase } from '../../server/src/database/connect-database';
 import { migrateDatabase } from '../../server/src/database/migrate-database';
 import type { Database } from '../../server/src/database/tables';
@@ -15,7 +16,7 @@ export interface TestDatabase {
   dropDatabase: () => Promise<void>;
 }
 
-async function executeAdministrationStatement(statement: string): Promise<void> {
+export async function executeAdministrationStatement(statement: string): Promise<void> {
   const database = await connectDatabase(ADMINISTRATION_URL);
   try {
     await sql.raw(statement).execute(database);
@@ -28,12 +29,11 @@ async function executeAdministrationStatement(statement: string): Promise<void> 
 export async function createEmptyDatabase(): Promise<TestDatabase> {
   const databaseName = `dollar_docket_test_${randomUUID().replaceAll('-', '')}`;
   await executeAdministrationStatement(`create database ${databaseName}`);
-  const url = new URL(ADMINISTRATION_URL);
-  url.pathname = `/${databaseName}`;
-  const database = await connectDatabase(url.href);
+  const databaseUrl = replaceDatabaseName(ADMINISTRATION_URL, databaseName);
+  const database = await connectDatabase(databaseUrl);
   return {
     database,
-    databaseUrl: url.href,
+    databaseUrl,
     dropDatabase: async () => {
       await database.destroy();
       await executeAdministrationStatement(`drop database ${databaseName} with (force)`);

@@ -49,10 +49,11 @@ export async function connectDatabase(databaseUrl: string): Promise<Database> {
     return database;
   } catch (error) {
     await database.destroy();
-    // A host name with several addresses fails with an AggregateError that has only a code.
+    // The message of a network error has the host, which a malformed URL takes from the password.
     const { message, code } = error as NodeJS.ErrnoException;
+    const reason = error instanceof pg.DatabaseError ? message : (code ?? message);
     throw new StartupError(
-      `Cannot connect to PostgreSQL: ${message || code}\n` +
+      `Cannot connect to PostgreSQL: ${reason}\n` +
         'Start a PostgreSQL server and set DATABASE_URL to its address and login, for example:\n' +
         `  DATABASE_URL=${EXAMPLE_DATABASE_URL}`,
     );
