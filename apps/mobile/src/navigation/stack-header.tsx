@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../ui/app-text';
 import { IconButton } from '../ui/icon-button';
-import { SPACING } from '../ui/theme/tokens';
+import { READABLE_WIDTH, SPACING } from '../ui/theme/tokens';
 import { goBack } from './go-back';
 
 interface StackHeaderProps {
@@ -45,6 +45,9 @@ export function StackHeader({
 
 const styles = StyleSheet.create({
   header: {
+    width: '100%',
+    maxWidth: READABLE_WIDTH,
+    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

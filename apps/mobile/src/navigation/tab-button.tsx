@@ -43,6 +43,11 @@ export function TabButton({ tab, isSelected, unreadCount, onPress }: TabButtonPr
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.capsule },
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.capsule,
+  },
   selected: { backgroundColor: colors.tabSelectedBackground },
 }));

@@ -2,8 +2,8 @@ import type { z } from 'zod';
 import { create } from 'zustand';
 
 import { listKeys } from './chunked-storage';
+import { readRecord, writeRecord } from './record-storage';
 import { createTaskQueue } from './task-queue';
-import { readRecord, writeRecord } from './versioned-record';
 
 type Records<Value> = ReadonlyMap<string, Value>;
 /** A null value removes the record. */

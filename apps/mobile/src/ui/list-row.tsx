@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
+import { useLayout } from '../hooks/use-layout';
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
 import type { ColorToken } from './theme/colors';
@@ -29,6 +30,8 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  // Large text needs the width that the decorative tile would take.
+  const hasTile = !useLayout().isLargeText;
   const rowProps = {
     'aria-label': subtitle === undefined ? title : `${title}, ${subtitle}`,
     style: styles.row,
@@ -36,8 +39,8 @@ export function ListRow({
   };
   const content = (
     <>
-      {leading}
-      {icon && (
+      {hasTile && leading}
+      {hasTile && icon && (
         <Tile>
           <Icon name={icon} color={iconColor} />
         </Tile>

@@ -31,5 +31,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingHorizontal: SPACING.xs,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: SPACING.sm },
 });

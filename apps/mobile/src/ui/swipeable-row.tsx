@@ -77,7 +77,7 @@ export function SwipeableRow({
       ref={rowRef}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableWillOpen={onOpen}
+      onSwipeableOpenStartDrag={onOpen}
       onSwipeableWillClose={onClose}
       childrenContainerStyle={styles.content}
     >

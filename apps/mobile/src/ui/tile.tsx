@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorToken } from './theme/colors';
 import { useColors } from './theme/theme';
-import { RADII } from './theme/tokens';
+import { RADII, SPACING } from './theme/tokens';
 
-export const TILE_SIZE = 40;
+const TILE_SIZE = 40;
 
 interface TileProps {
   backgroundColor?: ColorToken;
@@ -24,6 +24,7 @@ const styles = StyleSheet.create({
   tile: {
     minWidth: TILE_SIZE,
     height: TILE_SIZE,
+    paddingHorizontal: SPACING.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.tile,

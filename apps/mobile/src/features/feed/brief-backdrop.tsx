@@ -1,11 +1,11 @@
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useLayout } from '../../hooks/use-layout';
-import { ColorSchemeContext, createThemedStyles } from '../../ui/theme/theme';
+import { createThemedStyles } from '../../ui/theme/theme';
+import { useIsBriefInset } from './use-is-brief-inset';
 
 const OVERSCROLL_HEIGHT = 320;
 
@@ -14,23 +14,18 @@ interface BriefBackdropProps {
   children: ReactNode;
 }
 
-/** Continues the brief's color into the overscroll area and the status bar, and keeps rows out of the latter. */
+/** Fills the overscroll area and the status bar, with the brief's color while it is visible. */
 export function BriefBackdrop({ isBriefVisible, children }: BriefBackdropProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const { isTablet } = useLayout();
-  // On a tablet the status bar also spans the story pane, and dark icons need a light pane.
-  const allowsDarkIcons = useContext(ColorSchemeContext) === 'light' || !isTablet;
-  const hasBrandStatusBar = isBriefVisible && allowsDarkIcons;
+  const isBranded = !useIsBriefInset() && isBriefVisible;
   return (
     <>
-      {isBriefVisible && (
-        <View style={[styles.fill, styles.brandFill, { height: OVERSCROLL_HEIGHT }]} />
-      )}
+      {isBranded && <View style={[styles.fill, styles.brandFill, { height: OVERSCROLL_HEIGHT }]} />}
       {children}
-      <View style={[styles.fill, hasBrandStatusBar && styles.brandFill, { height: insets.top }]} />
-      {isFocused && hasBrandStatusBar && <StatusBar style="dark" />}
+      <View style={[styles.fill, isBranded && styles.brandFill, { height: insets.top }]} />
+      {isFocused && isBranded && <StatusBar style="dark" />}
     </>
   );
 }

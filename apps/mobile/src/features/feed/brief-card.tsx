@@ -15,10 +15,14 @@ import { createThemedStyles } from '../../ui/theme/theme';
 import { RADII, SPACING, TYPOGRAPHY } from '../../ui/theme/tokens';
 import { BriefHeadline } from './brief-headline';
 import { BusiestCategoryButton } from './busiest-category-button';
+import { useIsBriefInset } from './use-is-brief-inset';
 
 export function BriefCard({ feed }: { feed: Feed | null }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const topStyle = useIsBriefInset()
+    ? [styles.insetCard, { marginTop: insets.top + SPACING.sm }]
+    : { paddingTop: insets.top + SPACING.sm };
   const brief = useMemo(() => (feed?.stories.length ? buildBrief(feed) : null), [feed]);
   const periodLabel = useClock((now) =>
     feed && isNewsStale(feed, now)
@@ -27,7 +31,7 @@ export function BriefCard({ feed }: { feed: Feed | null }): ReactElement {
   );
 
   return (
-    <View testID="brief" style={[styles.card, { paddingTop: insets.top + SPACING.sm }]}>
+    <View testID="brief" style={[styles.card, topStyle]}>
       <View style={styles.row}>
         <AppText variant="smallTitle" color="textOnBrand" role="heading">
           Dollar Docket
@@ -41,7 +45,7 @@ export function BriefCard({ feed }: { feed: Feed | null }): ReactElement {
         />
       </View>
       {brief ? (
-        <View style={styles.row}>
+        <View style={[styles.row, styles.summaryRow]}>
           <View accessible style={styles.summary}>
             <AppText variant="overline" color="textOnBrandSecondary">
               {periodLabel}
@@ -75,6 +79,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderBottomRightRadius: RADII.sheet,
     backgroundColor: colors.brandBackground,
   },
+  insetCard: { marginHorizontal: SPACING.lg, paddingTop: SPACING.md, borderRadius: RADII.sheet },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -83,6 +88,7 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: SPACING.sm,
     marginBottom: SPACING.xs,
   },
+  summaryRow: { alignItems: 'flex-start' },
   summary: { flexShrink: 1 },
   // On iOS and Android, the line height of a nested text can apply to the whole line.
   unit: { lineHeight: TYPOGRAPHY.display.lineHeight },

@@ -43,7 +43,7 @@ export function BusiestCategoryButton({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  button: { maxWidth: '100%', gap: SPACING.sm, paddingBottom: 10 },
+  button: { maxWidth: '100%', gap: SPACING.sm, paddingBottom: SPACING.sm },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -96,7 +96,7 @@ export function CategoryChips({ stories, filter }: CategoryChipsProps): ReactEle
 
 const useStyles = createThemedStyles((colors) => ({
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  target: { justifyContent: 'center' },
+  target: { paddingVertical: SPACING.xs },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

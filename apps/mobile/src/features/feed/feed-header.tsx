@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../ui/theme/tokens';
 import { BriefCard } from './brief-card';
+import type { CachedFeed } from './cached-feed';
 import { FeedControls } from './feed-controls';
 import { FeedStatusBanner } from './feed-status-banner';
-import type { CachedFeed } from './feed-store';
 
 interface FeedHeaderProps {
   feed: CachedFeed | null;

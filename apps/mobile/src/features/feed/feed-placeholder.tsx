@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useServices } from '../../services/app-services';
 import { EmptyState } from '../../ui/empty-state';
 import { SkeletonRows } from '../story/skeleton-rows';
-import { useIsLoadingFirstFeed, useSyncStore, type CachedFeed } from './feed-store';
+import type { CachedFeed } from './cached-feed';
+import { useIsLoadingFirstFeed, useSyncStore } from './feed-store';
 import { NO_FILTER, setFilter } from './feed-view-store';
 import { refreshFeed } from './refresh-feed';
 

@@ -16,6 +16,7 @@ import { NewStoriesButton } from './new-stories-button';
 import { refreshFeed } from './refresh-feed';
 import { useDisplayedFeed } from './use-displayed-feed';
 import { useFeedSections } from './use-feed-sections';
+import { useIsBriefInset } from './use-is-brief-inset';
 
 const TOP_SCROLL_TOLERANCE = 8;
 
@@ -25,6 +26,7 @@ export function FeedScreen(): ReactElement {
   const services = useServices();
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isBriefInset = useIsBriefInset();
   const listRef = useRef<FlashListRef<StoryListItem>>(null);
   const [briefHeight, setBriefHeight] = useState(0);
   const [scrollPosition, setScrollPosition] = useState<ScrollPosition>('top');
@@ -84,7 +86,7 @@ export function FeedScreen(): ReactElement {
               refreshing={isRefreshing}
               onRefresh={() => void handleRefresh()}
               progressViewOffset={insets.top}
-              tintColor={colors.textOnBrand}
+              tintColor={isBriefInset ? colors.textPrimary : colors.textOnBrand}
               colors={[colors.textOnBrand]}
             />
           }

@@ -6,7 +6,8 @@ import { createTaskQueue } from '../../storage/task-queue';
 import { dailySummaries, summarizeEvictedStories } from '../insights/summary-store';
 import { recordWatchMatches } from '../watches/watch-store';
 import { updateWidget } from '../widget/update-widget';
-import { feedCache, getFeed, useSyncStore, type CachedFeed } from './feed-store';
+import type { CachedFeed } from './cached-feed';
+import { feedCache, getFeed, useSyncStore } from './feed-store';
 import { downloadMissedDates, missedDates, recordMissedDates } from './missed-dates';
 
 export const MIN_SYNC_INTERVAL_MS = 60_000;

@@ -2,7 +2,8 @@ import { filterStories, type CategoryFilter } from '@dollar-docket/domain/storie
 import { excludeStories } from '@dollar-docket/domain/stories/story';
 import { useMemo, useState } from 'react';
 
-import { useFeed, type CachedFeed } from './feed-store';
+import type { CachedFeed } from './cached-feed';
+import { useFeed } from './feed-store';
 
 interface DisplayedFeed {
   feed: CachedFeed | null;

@@ -11,6 +11,7 @@ import { Section } from '../../ui/section';
 import { createThemedStyles } from '../../ui/theme/theme';
 import { RADII, SPACING } from '../../ui/theme/tokens';
 import { Touchable } from '../../ui/touchable';
+import { formatPlainHeadline } from '../story/split-headline';
 import { useStorySelection } from '../story/story-selection';
 
 type Metric = 'amount' | 'sourceCount';
@@ -62,7 +63,7 @@ export function StoryRankingPanel({
                 {index + 1}
               </AppText>
               <AppText variant="callout" style={!isLargeText && styles.headline}>
-                {story.headline}
+                {formatPlainHeadline(story)}
               </AppText>
               <View style={[styles.value, styles[metric]]}>
                 <AppText

@@ -1,4 +1,4 @@
-import type { Story, StorySource } from '@dollar-docket/domain/stories/story';
+import type { Story } from '@dollar-docket/domain/stories/story';
 import { useState, type ReactElement } from 'react';
 
 import { formatCount } from '../../format/format-number';
@@ -9,18 +9,20 @@ import { RowGroup } from '../../ui/row-group';
 import { Section } from '../../ui/section';
 import { CONTROL_MAX_FONT_SCALE } from '../../ui/theme/tokens';
 import { Tile } from '../../ui/tile';
+import { getDisplayedArticle, type DisplayedArticle } from './displayed-article';
+import { formatPlainHeadline } from './split-headline';
 import { useArticleOpener } from './use-article-opener';
 
 const COLLAPSED_SOURCE_COUNT = 10;
 
-function SourceRow({ source, headline }: { source: StorySource; headline: string }): ReactElement {
-  const { openUrl } = useArticleOpener(source.url);
-  const [initial] = source.name.replace(/^the /i, '').toUpperCase();
+function SourceRow({ article }: { article: DisplayedArticle }): ReactElement {
+  const { openUrl } = useArticleOpener(article.url);
+  const [initial] = article.sourceName.replace(/^the /i, '').toUpperCase();
   return (
     <ListRow
       role="link"
-      title={source.name}
-      subtitle={headline}
+      title={article.sourceName}
+      subtitle={formatPlainHeadline(article)}
       onPress={openUrl}
       leading={
         <Tile>
@@ -45,11 +47,7 @@ export function SourcesSection({ story }: { story: Story }): ReactElement {
     <Section title={formatCount(story.sources.length, 'source')}>
       <RowGroup>
         {sources.map((source) => (
-          <SourceRow
-            key={source.url}
-            source={source}
-            headline={source.headline ?? story.headline}
-          />
+          <SourceRow key={source.url} article={getDisplayedArticle(story, source)} />
         ))}
         {sources.length < story.sources.length && (
           <ListRow

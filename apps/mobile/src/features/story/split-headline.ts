@@ -29,3 +29,9 @@ export function splitHeadline({
     suffix: headline.slice(index + amountText.length),
   };
 }
+
+/** Returns the headline as plain text whose amount allows no line break. */
+export function formatPlainHeadline(article: Pick<Story, 'headline' | 'amountText'>): string {
+  const { prefix, amount, suffix } = splitHeadline(article);
+  return prefix + amount + suffix;
+}

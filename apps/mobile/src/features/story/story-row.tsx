@@ -20,7 +20,7 @@ import { Headline } from './headline';
 import { useReaction } from './reaction-store';
 import { ScoreButton } from './score-button';
 import { shareArticle } from './share-article';
-import { openStoryActions } from './story-actions-store';
+import { openStoryActions, useStoryActionsStore } from './story-actions-store';
 import { StoryMetadata } from './story-metadata';
 import { useStorySelection } from './story-selection';
 import { StoryTags } from './story-tags';
@@ -55,6 +55,8 @@ export const StoryRow = memo(function StoryRow({
   const showActions = (): void => openStoryActions({ story, article });
 
   function handlePress(): void {
+    // The release that ends a long press is not a tap.
+    if (useStoryActionsStore.getState().target) return;
     const { isOnline } = useSyncStore.getState();
     const hasStoryPane = selectedStoryId !== undefined;
     if (hasStoryPane || !isOnline) showDetails();
@@ -64,7 +66,7 @@ export const StoryRow = memo(function StoryRow({
   return (
     <GestureDetector
       touchAction="pan-y"
-      gesture={Gesture.LongPress().runOnJS(true).onStart(showActions).withTestId(story.id)}
+      gesture={Gesture.LongPress().runOnJS(true).onStart(showActions)}
     >
       <View testID="story-row" collapsable={false}>
         <Touchable

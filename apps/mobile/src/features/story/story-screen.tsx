@@ -22,7 +22,7 @@ function StoryLookupResult({ storyId }: { storyId: string }): ReactElement {
           <StoryDetails story={lookup.story} />
         </Screen>
       );
-    case 'syncing':
+    case 'loading':
       return (
         <Screen>
           <StackHeader />

@@ -47,7 +47,7 @@ export function WatchDetails({ watch, matches, unreadStoryIds }: WatchActivity):
     <StorySplitView stories={stories}>
       <StackHeader>
         <IconButton
-          icon="pencil-outline"
+          icon="create-outline"
           label="Edit watch"
           onPress={() => openWatchForm({ id: watch.id })}
         />

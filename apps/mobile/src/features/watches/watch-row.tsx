@@ -33,6 +33,11 @@ export function WatchRow({ activity, ...swipeProps }: WatchRowProps): ReactEleme
   const editWatch = (): void => openWatchForm({ id: watch.id });
   const deleteWatch = (): void => void confirmWatchDeletion(systemUi, watch);
 
+  function openDetails(): void {
+    // The release that ends a swipe is not a tap.
+    if (!swipeProps.isOpen) router.navigate({ pathname: '/watch/[id]', params: { id: watch.id } });
+  }
+
   return (
     <SwipeableRow
       {...swipeProps}
@@ -56,7 +61,7 @@ export function WatchRow({ activity, ...swipeProps }: WatchRowProps): ReactEleme
         icon={getWatchType(watch).icon}
         title={watch.term}
         subtitle={subtitle}
-        onPress={() => router.navigate({ pathname: '/watch/[id]', params: { id: watch.id } })}
+        onPress={openDetails}
         trailing={
           <>
             {watch.notify && <Icon name="notifications" size={16} color="textSecondary" />}
