@@ -16,6 +16,7 @@ function createProject(platform) {
     // The compiled build of gesture-handler lacks the worklet transform.
     moduleNameMapper: {
       '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
         'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },

@@ -38,3 +38,7 @@ export function createFeed(stories: Story[], overrides: Partial<Feed> = {}): Fee
   const generatedAt = overrides.generatedAt ?? new Date().toISOString();
   return { stories, generatedAt, lastIngestedAt: generatedAt, ...overrides };
 }
+
+export function createStories(storyCount: number, overrides: Partial<Story> = {}): Story[] {
+  return Array.from({ length: storyCount }, () => createStory(overrides));
+}

@@ -12,8 +12,15 @@ function createFakeFeedClient(stories: Story[]) {
     fetchFeed.mockImplementation(async () => parseFeed(createFeed(nextStories, feedOverrides)));
   }
 
+  /** Leaves the next request pending, and returns the function that answers it. */
+  function deferResponse() {
+    let sendResponse;
+    fetchFeed.mockReturnValueOnce(new Promise((resolve) => (sendResponse = resolve)));
+    return sendResponse;
+  }
+
   setStories(stories);
-  return { fetchFeed, setStories };
+  return { fetchFeed, setStories, deferResponse };
 }
 
 function createFakeNetworkMonitor(isInitiallyOnline: boolean) {

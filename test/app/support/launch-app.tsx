@@ -1,3 +1,4 @@
+import type { Story } from '@dollar-docket/domain/stories/story';
 import { act, screen } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { AppState, Dimensions } from 'react-native';
@@ -7,6 +8,7 @@ import { createFakeServices, type FakeServiceOptions, type FakeServices } from '
 import { resetStores } from './store-registry';
 
 const PHONE_WIDTH = 393;
+const SYNC_INTERVAL_MS = 5 * 60_000;
 
 interface LaunchOptions extends FakeServiceOptions {
   services?: FakeServices;
@@ -56,4 +58,10 @@ export async function relaunchApp(options: LaunchOptions = {}) {
 export async function returnToForeground() {
   act(() => appStateListeners.forEach((listener) => listener('active')));
   await advanceTime();
+}
+
+/** Makes the server answer with `stories`, and waits for the next periodic sync. */
+export async function syncStories(services: FakeServices, stories: Story[]) {
+  services.feedClient.setStories(stories);
+  await advanceTime(SYNC_INTERVAL_MS);
 }

@@ -1,6 +1,7 @@
 import type { Story } from '@dollar-docket/domain/stories/story';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { advanceTime } from './launch-app';
@@ -48,7 +49,10 @@ export async function scrollFeed(scrollOffset: number) {
 }
 
 export async function longPressStory(story: Story) {
-  act(() => fireGestureHandler(getByGestureTestId(story.id)));
+  const detector = screen
+    .UNSAFE_getAllByType(GestureDetector)
+    .find((candidate) => within(candidate).queryByText(story.headline));
+  act(() => fireGestureHandler(detector.props.gesture));
   await advanceTime();
 }
 
@@ -90,4 +94,15 @@ export function getStoryRow(headline: string) {
 
 export function toggleStar(story: Story) {
   return pressElement(getStoryRow(story.headline).getByLabelText(/^(Star|Unstar)$/));
+}
+
+export function pressStory(story: Story) {
+  return pressElement(getStoryRow(story.headline).getByRole('link'));
+}
+
+/** Clears the cache through Settings, starting and ending on the Feed tab. */
+export async function clearCacheInSettings() {
+  await pressButton('Settings');
+  await pressButton(/^Clear cache/);
+  await pressButton('Back');
 }
