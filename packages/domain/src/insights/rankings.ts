@@ -9,7 +9,8 @@ export function sumCounts<Key>(
 ): CountEntry<Key>[] {
   const totals = new Map<Key, number>();
   for (const counts of countLists) {
-    for (const [key, count] of counts) totals.set(key, (totals.get(key) ?? 0) + count);
+    // Without a JIT, destructuring each entry doubles the time of this loop.
+    for (const entry of counts) totals.set(entry[0], (totals.get(entry[0]) ?? 0) + entry[1]);
   }
   return [...totals];
 }
