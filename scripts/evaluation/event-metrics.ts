@@ -3,7 +3,9 @@ import { groupBy } from '@dollar-docket/domain/collections/group-by';
 import type { Ratio } from './ratio';
 import type { ScoredRow } from './scored-row';
 
-/** The first row of a repeated story or hidden event, and the row that it repeats or that hides it. */
+/**
+ * The first row of a repeated story or hidden event, and the row that it repeats or that hides it.
+ */
 export interface EventError {
   row: ScoredRow;
   otherRow: ScoredRow;
@@ -22,7 +24,9 @@ function findRepresentativeRow(storyRows: readonly ScoredRow[]): ScoredRow | und
   return eventGroups.sort((left, right) => right.length - left.length)[0]?.[0];
 }
 
-/** Scores the kept rows that have a category label and an `eventId`. `rows` must be in date order. */
+/**
+ * Scores the kept rows that have a category label and an `eventId`. `rows` must be in date order.
+ */
 export function calculateEventMetrics(rows: readonly ScoredRow[]): EventMetrics {
   const eventRows = rows.filter(
     (row) => row.story && row.categories.length > 0 && row.eventId !== undefined,

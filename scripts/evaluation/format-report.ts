@@ -81,7 +81,9 @@ export function formatErrors(rows: readonly ScoredRow[]): string {
   ].join('\n\n');
 }
 
-/** Returns one JSON line per result. The URL is the record's own, which identifies the input row. */
+/**
+ * Returns one JSON line per result. The URL is the record's own, which identifies the input row.
+ */
 export function formatPredictions(results: readonly PipelineResult[]): string {
   return results
     .map(({ record, story }) => ({

@@ -6,7 +6,10 @@ export const FIRST_PUBLISHED_AT = new Date('2026-03-03T14:00:00Z');
 
 let articleSequence = 0;
 
-/** Returns an article with its own URL and outlet, published `hour` hours after `FIRST_PUBLISHED_AT`. */
+/**
+ * Returns an article with its own URL and outlet, published `hour` hours after
+ * `FIRST_PUBLISHED_AT`.
+ */
 export function createArticle(
   headline: string,
   { hour = 0, ...overrides }: Partial<Article> & { hour?: number } = {},

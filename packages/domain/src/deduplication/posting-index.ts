@@ -28,8 +28,8 @@ function removeInPlace<Entry>(entries: Entry[], removedEntries: ReadonlySet<Entr
 }
 
 /**
- * An inverted index with numbered partitions. The entries of a key are ordered by `sequence`, so its
- * state depends only on the entries that it holds, not on the order of additions and removals.
+ * An inverted index with numbered partitions. The entries of a key are ordered by `sequence`, so
+ * its state depends only on the entries that it holds, not on the order of additions and removals.
  */
 export class PostingIndex<Key, Entry extends { sequence: number }> {
   readonly #partitionsById = new Map<number, Partition<Key, Entry>>();

@@ -16,7 +16,9 @@ const FOLLOW_UP_DELAY_HOURS = 18;
 const SECONDARY_ARTICLE_FACTOR = 0.6;
 const TRAILING_ELLIPSIS = /(?:\.\.\.|\u2026)$/;
 
-/** Returns a value proportional to the cosine similarity of each headline to those of other outlets. */
+/**
+ * Returns a value proportional to the cosine similarity of each headline to those of other outlets.
+ */
 function calculateCentralities(articles: readonly Article[]): [Article, number][] {
   const outletsByTermId = new Map<number, Set<string>>();
   const termIdsByArticle = new Map<Article, number[]>();

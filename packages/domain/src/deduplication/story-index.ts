@@ -133,7 +133,7 @@ export class StoryIndex {
     knownProfile?: HeadlineProfile,
   ): void {
     const { article, story, sequence } = member;
-    const { normalizedHeadline, tokenHashes } = headline;
+    const { normalizedHeadline, tokenHashes, tokenMask } = headline;
     const publishedTime = article.publishedAt.getTime();
     const isRepeat =
       story.members.length > 1 &&
@@ -145,7 +145,15 @@ export class StoryIndex {
       profile = knownProfile ?? createHeadlineProfile(article, normalizedHeadline);
       story.profiles = story.profiles.concat(profile);
     }
-    member.headline = { normalizedHeadline, tokenHashes, story, sequence, publishedTime, profile };
+    member.headline = {
+      normalizedHeadline,
+      tokenHashes,
+      tokenMask,
+      story,
+      sequence,
+      publishedTime,
+      profile,
+    };
     this.#nearDuplicates.addHeadline(member.headline);
     this.#events.addHeadline(member.headline);
   }

@@ -3,7 +3,9 @@ import type { HeadlineProfile } from '../profiles/headline-profile';
 import { hasCompatibleAmount } from './compare-amounts';
 import { hasNameSubstitution } from './name-substitution';
 
-/** A funding round has two amounts, the sum raised and the valuation. A headline may state either. */
+/**
+ * A funding round has two amounts, the sum raised and the valuation. A headline may state either.
+ */
 function hasComparableAmounts(left: HeadlineProfile, right: HeadlineProfile): boolean {
   return (
     left.amountsUsd.length > 0 &&
@@ -19,7 +21,10 @@ function hasAmountConflict(profile: HeadlineProfile, storyProfiles: HeadlineProf
   );
 }
 
-/** Tests whether both sides state an attribute, such as a state or a legal stage, with no equal value. */
+/**
+ * Tests whether both sides state an attribute, such as a state or a legal stage, with no equal
+ * value.
+ */
 function hasFactConflict({ facts }: HeadlineProfile, storyProfiles: HeadlineProfile[]): boolean {
   const storyFacts = storyProfiles.flatMap((other) => other.facts);
   return facts.some(({ attribute }) => {
@@ -41,8 +46,8 @@ function hasNameConflict(profile: HeadlineProfile, storyProfiles: HeadlineProfil
 const BLOCKING_RULES = [hasAmountConflict, hasNameConflict, hasFactConflict];
 
 /**
- * Tests whether `profile` contradicts a story. Each rule reads all of `storyProfiles`, so a headline
- * without an amount, name or location cannot connect two that conflict.
+ * Tests whether `profile` contradicts a story. Each rule reads all of `storyProfiles`, so a
+ * headline without an amount, name or location cannot connect two that conflict.
  */
 export function isMergeBlocked(
   profile: HeadlineProfile,

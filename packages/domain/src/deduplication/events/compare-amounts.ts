@@ -11,7 +11,9 @@ function hasOneSignificantDigit(amountUsd: number): boolean {
   return Number(amountUsd.toPrecision(1)) === amountUsd;
 }
 
-/** "$11.6M" equals "nearly $12 million" and "$53M" equals "over $50 million". "$15M" is not "$16M". */
+/**
+ * "$11.6M" equals "nearly $12 million" and "$53M" equals "over $50 million". "$15M" is not "$16M".
+ */
 function isEqualAfterRounding(leftUsd: number, rightUsd: number): boolean {
   return (
     isWithinTolerance(leftUsd, rightUsd, EQUAL_TOLERANCE) ||

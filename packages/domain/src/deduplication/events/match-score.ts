@@ -5,12 +5,12 @@ import type { HeadlineProfile } from '../profiles/headline-profile';
 import { findEqualAmount } from './compare-amounts';
 import { calculateEventSimilarity, hasSharedProperNoun, type RarityById } from './event-similarity';
 
-export const MIN_MATCH_SCORE = 0.23;
+export const MIN_MATCH_SCORE = 0.22;
 
 /** An outlet rarely reports one event twice, and words its reports of different cases alike. */
-const SAME_OUTLET_PENALTY = 0.12;
+const SAME_OUTLET_PENALTY = 0.15;
 /** Many criminal cases have the same offense and stage. */
-const UNIDENTIFIED_CASE_PENALTY = 0.08;
+const UNIDENTIFIED_CASE_PENALTY = 0.15;
 const OTHER_CATEGORY_PENALTY = 0.05;
 const AGE_PENALTY_PER_DAY = 0.07;
 const NEW_DEVELOPMENT_PENALTY = 0.06;
@@ -33,7 +33,8 @@ function calculateNoSharedNamePenalty(left: HeadlineProfile, right: HeadlineProf
 
 /**
  * While outlets first cover an event, the next headline on its subject is probably about it too.
- * After that, a headline on a widely covered subject is probably a follow-up: the result is negative.
+ * After that, a headline on a widely covered subject is probably a follow-up: the result is
+ * negative.
  */
 function calculateCoverageBonus(headlineCount: number, ageDays: number): number {
   const remainingFraction = 1 - ageDays / FIRST_COVERAGE_DURATION_DAYS;

@@ -18,7 +18,9 @@ export function calculateMinSharedCount(leftSize: number, rightSize: number): nu
   return Math.ceil((4 * (leftSize + rightSize)) / 9);
 }
 
-/** Returns, in ascending order, the sizes of the sets that can be near duplicates of one of `size`. */
+/**
+ * Returns, in ascending order, the sizes of the sets that can be near duplicates of one of `size`.
+ */
 export function listComparableSizes(size: number): number[] {
   const sizes: number[] = [];
   for (let otherSize = Math.ceil((4 * size) / 5); 4 * otherSize <= 5 * size; otherSize += 1) {

@@ -5,7 +5,7 @@ import {
   type IndexedStory,
 } from '../indexed-story';
 import { PostingIndex, type Partition, type Posting } from '../posting-index';
-import type { HashedHeadline } from './hash-headline';
+import { estimateMissingTokenCount, type HashedHeadline } from './hash-headline';
 import {
   calculateJaccardSimilarity,
   calculateMinSharedCount,
@@ -48,7 +48,9 @@ function hasEnoughTokens(
   return true;
 }
 
-/** Finds equal headlines and those with a Jaccard similarity of at least 0.8, without approximation. */
+/**
+ * Finds equal headlines and those with a Jaccard similarity of at least 0.8, without approximation.
+ */
 export class NearDuplicateIndex {
   readonly #postings = new PostingIndex<Key, IndexedHeadline>();
   readonly #frequencyByTokenHash = new Map<number, number>();
@@ -93,24 +95,22 @@ export class NearDuplicateIndex {
    * Yields the headlines that share enough token hashes, by prefix filtering: a headline that may
    * lack at most two of the tokens has one of any three, so the rarest three are enough to find it.
    */
-  *#iterateCandidates(
-    { tokenHashes }: HashedHeadline,
-    publishedTime: number,
-  ): Generator<IndexedHeadline> {
-    const knownHashes = tokenHashes
+  *#iterateCandidates(headline: HashedHeadline, publishedTime: number): Generator<IndexedHeadline> {
+    const { tokenHashes } = headline;
+    const tokens = tokenHashes
       .map((hash) => ({ hash, frequency: this.#frequencyByTokenHash.get(hash) ?? 0 }))
-      .filter(({ frequency }) => frequency > 0)
-      .sort((left, right) => left.frequency - right.frequency)
-      .map(({ hash }) => hash);
+      .sort((left, right) => left.frequency - right.frequency);
+    const hashesByRarity = tokens.map(({ hash }) => hash);
+    const unseenCount = tokens.filter(({ frequency }) => frequency === 0).length;
 
-    for (const size of listComparableSizes(tokenHashes.length)) {
-      const maxMissingCount =
-        knownHashes.length - calculateMinSharedCount(tokenHashes.length, size);
-      if (maxMissingCount < 0) break;
+    for (const size of listComparableSizes(tokens.length)) {
+      const maxMissingCount = tokens.length - calculateMinSharedCount(tokens.length, size);
+      if (unseenCount > maxMissingCount) break;
       for (const partition of this.#listPartitions(publishedTime, size)) {
-        for (const hash of knownHashes.slice(0, maxMissingCount + 1)) {
+        for (const hash of hashesByRarity.slice(unseenCount, maxMissingCount + 1)) {
           for (const candidate of partition.entriesByKey.get(hash) ?? []) {
-            if (hasEnoughTokens(candidate, knownHashes, maxMissingCount)) yield candidate;
+            if (estimateMissingTokenCount(headline, candidate) > maxMissingCount) continue;
+            if (hasEnoughTokens(candidate, hashesByRarity, maxMissingCount)) yield candidate;
           }
         }
       }

@@ -40,7 +40,9 @@ export function hasLegalStage(facts: readonly Fact[]): boolean {
   return facts.some((fact) => fact.attribute === LEGAL_STAGE.name);
 }
 
-/** Returns the stages, locations, dates and other attributes that the headline of `article` states. */
+/**
+ * Returns the stages, locations, dates and other attributes that the headline of `article` states.
+ */
 export function extractFacts(article: Article, normalizedHeadline: string, terms: Term[]): Fact[] {
   const facts = matchAttributes(ATTRIBUTES, article, normalizedHeadline);
   const isCase = hasLegalStage(facts);

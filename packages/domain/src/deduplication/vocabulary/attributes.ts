@@ -9,7 +9,9 @@ export interface Attribute {
   values: [string, RegExp][];
 }
 
-/** Latest stage first, because a headline often mentions earlier stages: "convicted man sentenced". */
+/**
+ * Latest stage first, because a headline often mentions earlier stages: "convicted man sentenced".
+ */
 export const LEGAL_STAGE: Attribute = {
   name: 'legal stage',
   values: [
