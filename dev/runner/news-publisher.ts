@@ -1,21 +1,18 @@
 import { createSampleRecords, createUpcomingRecords } from '../sample/sample-records';
-import type { StubRecord } from '../stub-aggregator/article-list-file';
+import { parseRecordTime, type StubRecord } from '../stub-aggregator/article-list-file';
 import type { StubAggregator } from '../stub-aggregator/stub-aggregator';
 import { loadReplayRecords } from './replay-records';
 
 const PUBLISH_INTERVAL_MS = 60_000;
 
 /**
- * Publishes a file every minute, even an empty one, so that `lastIngestedAt` stays current.
- * Each file holds all the due records. The server ignores repeats, so a late timer loses none.
+ * Publishes a file every minute, so that `lastIngestedAt` stays current. Each file holds all of
+ * `records` that are due. The server ignores repeats, so a late timer loses none.
  */
-function schedulePublishing(
-  aggregator: StubAggregator,
-  upcomingRecords: readonly (StubRecord & { date: string })[],
-): void {
+function schedulePublishing(aggregator: StubAggregator, records: readonly StubRecord[]): void {
   setInterval(() => {
     const now = new Date();
-    const dueRecords = upcomingRecords.filter((record) => new Date(record.date) <= now);
+    const dueRecords = records.filter((record) => (parseRecordTime(record) ?? 0) <= now.getTime());
     aggregator.addFile(now, dueRecords);
   }, PUBLISH_INTERVAL_MS).unref();
 }
@@ -29,6 +26,8 @@ export function publishSample(aggregator: StubAggregator, articleOrigin: string)
 
 export async function publishReplay(aggregator: StubAggregator, filePath: string): Promise<void> {
   const now = new Date();
-  aggregator.addRecords(await loadReplayRecords(filePath, now), now);
-  schedulePublishing(aggregator, []);
+  const records = await loadReplayRecords(filePath, now);
+  aggregator.addRecords(records, now);
+  // The server treats a file without records as absent, so later files repeat the last record.
+  schedulePublishing(aggregator, records.slice(-1));
 }
