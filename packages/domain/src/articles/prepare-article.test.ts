@@ -118,6 +118,7 @@ describe('dropped records', () => {
     ['an outlet name over 253 characters', 'invalid', { outletName: 'x'.repeat(254) }],
     ['no registrable domain', 'invalid', { domain: '', url: 'http://127.0.0.1/story' }],
     ['another language', 'not_english', { lang: 'es' }],
+    ['a Spanish title marked as English', 'not_english', { title: 'Cae el scam que imita bancos' }],
     ['a date just over 30 days old', 'expired', { date: '2026-03-01T11:59:59Z' }],
     ['a date two years old', 'expired', { date: '2024-03-31T12:00:00Z' }],
     ['an empty title', 'off_topic', { title: '' }],

@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { extractAmount } from '../amounts/extract-amount';
 import { categorizeHeadline, type HeadlineDropReason } from '../categories/categorize-headline';
+import { isEnglishHeadline } from '../headlines/is-english-headline';
 import { sanitizeHeadline } from '../headlines/sanitize-headline';
 import { sanitizeText } from '../headlines/sanitize-text';
 import { STORY_RETENTION_DAYS } from '../stories/story';
@@ -63,6 +64,7 @@ export function prepareArticle(record: unknown, now: Date): PreparedArticle {
   const headline = sanitizeHeadline(fields.title, outletIdentity);
   const categorization = categorizeHeadline(headline, hostname);
   if (categorization.status === 'dropped') return categorization;
+  if (!isEnglishHeadline(headline)) return dropRecord('not_english');
 
   const url = normalizeUrl(fields.url);
   const outlet = identifyOutlet(outletIdentity);

@@ -1,6 +1,11 @@
 import type { CategoryKey } from './category';
 import { isForeignStory, REGION_KEYWORD_LISTS } from './foreign-story';
-import { buildKeywordIndex, findKeywordMatches, type KeywordMatch } from './keyword-index';
+import {
+  buildKeywordIndex,
+  findKeywordMatches,
+  type KeywordMatch,
+  type KeywordMatches,
+} from './keyword-index';
 import {
   buildRuleIndex,
   collectKeywordLists,
@@ -12,9 +17,11 @@ import { BRIBERY_RULES } from './keywords/bribery';
 import { CELEBRITY_HOMES_RULES } from './keywords/celebrity-homes';
 import { CRYPTO_RULES } from './keywords/crypto';
 import { HEALTHCARE_RULES } from './keywords/healthcare';
+import { IGNORED_PHRASE } from './keywords/ignored-phrases';
 import { INVESTMENT_PONZI_RULES } from './keywords/investment-ponzi';
 import { LAUNDERING_SANCTIONS_RULES } from './keywords/laundering-sanctions';
-import { MNA_RULES } from './keywords/mna';
+import { MNA_RULES, TEAM_SALE_RULES } from './keywords/mna';
+import { NON_NEWS } from './keywords/non-news';
 import { PROMOTION_RULES } from './keywords/promotions';
 import { RATES_RULES } from './keywords/rates';
 import { REFUNDS_RULES } from './keywords/refunds';
@@ -44,6 +51,7 @@ const RULE_SETS_BY_PRIORITY: [CategoryKey, KeywordRuleSet][] = [
   ['refunds', REFUNDS_RULES],
   ['tech_ai', TECH_AI_RULES],
   ['mna', MNA_RULES],
+  ['mna', TEAM_SALE_RULES],
   ['celebrity_homes', CELEBRITY_HOMES_RULES],
 ];
 
@@ -53,7 +61,21 @@ const KEYWORD_INDEX = buildKeywordIndex([
   ...collectKeywordLists(CATEGORY_RULE_INDEX),
   ...collectKeywordLists(PROMOTION_RULE_INDEX),
   ...REGION_KEYWORD_LISTS,
+  IGNORED_PHRASE,
+  NON_NEWS,
 ]);
+
+/** Returns the matches outside ignored phrases, with indexes that refer to `headline`. */
+function findRelevantMatches(headline: string): KeywordMatches {
+  const matches = findKeywordMatches(KEYWORD_INDEX, headline);
+  const ignoredRange = matches.get(IGNORED_PHRASE);
+  if (ignoredRange === undefined) return matches;
+
+  const { startIndex, endIndex } = ignoredRange;
+  // The semicolon prevents the adjacent words from forming a phrase.
+  const blankedPrefix = `${headline.slice(0, startIndex)};`.padEnd(endIndex);
+  return findRelevantMatches(blankedPrefix + headline.slice(endIndex));
+}
 
 /** Returns the matched substrings in headline order, joining those that overlap or are adjacent. */
 function listMatchedKeywords(headline: string, matches: KeywordMatch[]): string[] {
@@ -77,14 +99,17 @@ function listMatchedKeywords(headline: string, matches: KeywordMatch[]): string[
  * The outlet's lower-case `hostname` only helps to decide whether the story concerns the US.
  */
 export function categorizeHeadline(headline: string, hostname: string): Categorization {
-  const matches = findKeywordMatches(KEYWORD_INDEX, headline);
+  const matches = findRelevantMatches(headline);
   const rule = findMatchingRule(CATEGORY_RULE_INDEX, matches);
-  if (rule === undefined) return { status: 'dropped', reason: 'off_topic' };
+  if (rule === undefined || matches.has(NON_NEWS)) {
+    return { status: 'dropped', reason: 'off_topic' };
+  }
   if (findMatchingRule(PROMOTION_RULE_INDEX, matches) !== undefined) {
     return { status: 'dropped', reason: 'promotional' };
   }
-  if (isForeignStory(rule.label, matches, hostname))
+  if (isForeignStory(rule.label, matches, hostname)) {
     return { status: 'dropped', reason: 'foreign' };
+  }
 
   const ruleMatches = rule.required.flatMap((list) => matches.get(list) ?? []);
   const matchedKeywords = listMatchedKeywords(headline, ruleMatches);

@@ -3,9 +3,10 @@ import { TOKEN_CLASSES } from './tokenize-headline';
 /**
  * Comma-separated phrases, any one of which matches. Within a phrase:
  * - `scam` matches in any case, and also with the plural ending "s" or "es".
- * - `SNAP` and `Fed` contain a capital, so they match only as written or in all capitals.
+ * - `SNAP` and `Fed` contain a capital, so they match only as written.
  * - `launder*` matches every word with that prefix, which has at least four letters.
  * - `tax fraud|evasion` offers alternatives for one word.
+ * - `'s`, `:` and `?` count as words.
  * - A placeholder such as `<amount>` matches a class of tokens; see `TOKEN_CLASSES`.
  */
 export type KeywordList = string;
@@ -16,12 +17,11 @@ export type Phrase = string[][];
 export const MIN_PREFIX_LENGTH = 4;
 
 const VALID_KEYWORD = new RegExp(
-  `^(?:[A-Za-z\\d&]+|[a-z]{${MIN_PREFIX_LENGTH},}\\*|'s|${TOKEN_CLASSES.join('|')})$`,
+  `^(?:[A-Za-z\\d&]+|[a-z]{${MIN_PREFIX_LENGTH},}\\*|'s|[:?]|${TOKEN_CLASSES.join('|')})$`,
 );
 
 function listKeywordForms(keyword: string): string[] {
   if (!VALID_KEYWORD.test(keyword)) throw new Error(`keyword="${keyword}" has invalid syntax`);
-  if (/[A-Z]/.test(keyword)) return [keyword, keyword.toUpperCase()];
   if (!/^[a-z]{2,}$/.test(keyword)) return [keyword];
   return [keyword, /(?:x|ss|ch|sh)$/.test(keyword) ? `${keyword}es` : `${keyword}s`];
 }

@@ -21,33 +21,38 @@ const BENEFIT_PROGRAM = `SNAP, snap fraud|benefit, EBT, WIC, TANF,
   public|government assistance|benefit, rental|housing assistance|voucher|aid|benefit|stabilization,
   student|financial aid, FAFSA, pell grant,
   disability|veteran|VA|survivor benefit|payment|compensation, federal|retirement benefit,
-  veterans affairs, child nutrition, meal|nutrition|food program|scheme,
-  feeding hungry|children|kids, feeding our future, government|federal fund|money,
-  benefit|disability fraud*|cheat|theft|scheme, ghost student`;
+  veterans affairs, child nutrition, meal|nutrition|food program|scheme, feeding our future,
+  government|federal fund|money, benefit|disability fraud*|cheat|theft|scheme, ghost student`;
 
 /** Subjects that indicate a benefit program only next to fraud. */
-const AID_SUBJECT = `covid, pandemic, coronavirus, daycare, childcare, day|child care, homeless*`;
+const AID_SUBJECT = `covid, pandemic, coronavirus, daycare, childcare, day|child care, homeless*,
+  social services, safety net`;
 
-const OTHER_WELFARE = `animal|child|police welfare, welfare check`;
-
-const MISUSE = `${FRAUD_OR_SCAM}, ${THEFT}, scheme, false, fake, faked, falsif*, misspent, misus*,
-  improperly, ineligible, lied, lying, illegally, dead|deceased mother|father|parent|relative,
-  allegation`;
+const MISUSE = `${FRAUD_OR_SCAM}, ${THEFT}, scheme, false, falsely, fake, faked, bogus, phony,
+  falsif*, misspent, misus*, improperly, ineligible, lied, lying, illegally,
+  dead|deceased mother|father|parent|relative, allegation`;
 
 const STOLEN_BENEFIT = `SNAP, EBT, food stamp, ghost student,
   disability|unemployment|security|VA benefit`;
+
+const POLICY_DISPUTE = `fact check, DOGE, states sue, withh*, cancel*, freeze, froze, terminat*,
+  cuts`;
 
 export const BENEFITS_RULES: KeywordRuleSet = {
   rules: [
     { required: [BENEFIT_PROGRAM, FRAUD] },
     {
       required: [BENEFIT_PROGRAM, MISUSE, ENFORCEMENT],
-      excluded: [PARTY_POLITICS, DATA_OR_DRUG_THEFT, 'fact check'],
+      excluded: [PARTY_POLITICS, DATA_OR_DRUG_THEFT, POLICY_DISPUTE],
     },
-    { required: [STOLEN_BENEFIT, `${THEFT}, trafficking, skim*`], excluded: [PARTY_POLITICS] },
-    { required: [AID_SUBJECT, FRAUD] },
+    {
+      required: [STOLEN_BENEFIT, `${THEFT}, trafficking, skim*, faked, cash for`],
+      excluded: [PARTY_POLITICS],
+    },
+    { required: [BENEFIT_PROGRAM, 'collected|collecting|cashed|cashing dead|deceased|late'] },
+    { required: [AID_SUBJECT, FRAUD], excluded: ['vaccine, study, origin'] },
     { required: [AID_SUBJECT, `${SCAM}, scheme`, DOLLAR_AMOUNT, ENFORCEMENT] },
     { required: ['PPP loan|lawsuit|fund|money, paycheck protection, EIDL', ENFORCEMENT] },
   ],
-  excluded: [CONSUMER_WARNING, OTHER_WELFARE],
+  excluded: [CONSUMER_WARNING],
 };

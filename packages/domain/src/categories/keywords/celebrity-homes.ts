@@ -7,14 +7,16 @@ const HOME = `${LUXURY_HOME}, home, house, estate, ranch, compound, condo, apart
   triplex, castle, farmhouse, bungalow, cottage, residence, retreat, pad, abode`;
 
 const SALE = `list, listed, listing, relist*, sell, sold, selling, sale, buy, bought, buyer,
-  purchas*, unload*, offload*, snap|snapped|scoop up, hit|on the market, hits|on market, asks,
-  asking, price cut, cut|drop|lower price, cut|drop|lower the price, slash*`;
+  purchas*, unload*, offload*, snap|snapped|scoop up, hit|on|off the market, hits|on market,
+  pays|paid|drops|spends <millions> for|on, returns to market, asks, asking, price cut,
+  cut|drop|lower price, cut|drop|lower the price, slash*`;
 
 const FAMOUS_PERSON = `star, superstar, celebrity, actor, actress, singer, rapper, musician, rocker,
   comedian, supermodel, filmmaker, TV|show host, legend, icon, billionaire, mogul, tycoon, heiress,
-  NFL, NBA, MLB, NHL, quarterback, hall of famer, oscar|grammy|emmy winner|winning, kardashian,
-  jenner, founder, CEO, oprah, rihanna, adele, madonna, cher, beyonce, drake, eminem, diddy,
-  shakira, zendaya, bezos, zuckerberg, musk, obama, childhood home`;
+  NFL, NBA, MLB, NHL, quarterback, coach, pitcher, slugger, golfer, author, novelist, chef,
+  influencer, hall of famer, oscar|grammy|emmy winner|winning, kardashian, jenner, founder, CEO,
+  oprah, rihanna, adele, madonna, cher, beyonce, drake, eminem, diddy, shakira, zendaya, bezos,
+  zuckerberg, musk, obama, childhood home`;
 
 /** Uses of "home", "house" and "estate" that are not one person's residence. */
 const UNRELATED_CONTEXT = `white|auction|fashion|publishing|opera|waffle|full house,
@@ -23,7 +25,8 @@ const UNRELATED_CONTEXT = `white|auction|fashion|publishing|opera|waffle|full ho
   smart|nursing|funeral|mobile|care home, housing, mortgage, homebuyer,
   real estate firm|company|market|fund|stock,
   house republican|democrat|GOP|speaker|committee|bill|panel|race|seat|passes, governor 's mansion,
-  prime day, black friday, stock, shares, murder*, killed, arrest*, police, lottery, jackpot`;
+  prime day, black friday, stock, shares, murder*, killed, arrest*, police, lottery, jackpot,
+  burglar*, destroyed, burned, lawsuit`;
 
 /** Automated property reports, commercial deals, and places in the possessive. */
 const PROPERTY_REPORT = `single family, bedroom home|house|residence|condo sells|sold,
@@ -34,11 +37,12 @@ const PROPERTY_REPORT = `single family, bedroom home|house|residence|condo sells
 
 const OWNER = `${PERSON_NAME}, ${FAMOUS_PERSON}, <name> <name> 's, owned by <name> <name>`;
 
-const OWNER_ACTION = `<name> <name> list|listed|relist|sell|sold|buy|bought|unloads|offloads`;
+const OWNER_ACTION = `<name> <name> list|relist|sell|buy|bought|unloads|offloads,
+  <name> <name> listed|sold his|her|their|a|<name>|<millions>`;
 
 /** In a title-case headline, these subjects would pass for a name. */
 const UNNAMED_SUBJECT = `mansion|home|house|estate|penthouse|ranch|condo list*|sell*|sold|bought,
-  couple|family|man|woman list*|sell*|sold|buy|bought, To list|sell|buy`;
+  lists|sells for|at|in, couple|family|man|woman list*|sell*|sold|buy|bought, To list|sell|buy`;
 
 export const CELEBRITY_HOMES_RULES: KeywordRuleSet = {
   rules: [

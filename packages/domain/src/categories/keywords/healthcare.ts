@@ -2,6 +2,7 @@ import type { KeywordRuleSet } from '../keyword-rule';
 import {
   CONSUMER_WARNING,
   DATA_OR_DRUG_THEFT,
+  DOLLAR_AMOUNT,
   ENFORCEMENT,
   FALSE_CLAIMS,
   FRAUD,
@@ -22,17 +23,18 @@ const PROVIDER = `doctor, physician, surgeon, cardiologist, psychiatrist, psycho
   sober living|home, addiction|treatment center, urgent|senior|personal care, adult day`;
 
 const BILLING_FRAUD = `${FALSE_CLAIMS}, kickback, risk adjustment|score,
-  false|invalid|unsupported diagnos*|prescription|timesheet, referring doctor|physician,
-  illegal|improper|paid referral, overbill*, upcod*, stark law, medically unnecessary,
-  billing fraud|scheme|scam|allegation, false|fraudulent|improper|phantom billing,
-  fraudulent|improper claim, falsely|fraudulently|improperly billed|billing,
-  unnecessary test|testing|procedure|surgeries|service`;
+  false|invalid|unsupported diagnos*|prescription|timesheet, illegal|improper|paid referral,
+  overbill*, upcod*, stark law, medically unnecessary, billing fraud|scheme|scam|allegation,
+  false|fraudulent|improper|phantom billing, fraudulent|improper claim,
+  falsely|fraudulently|improperly billed|billing,
+  unnecessary test|testing|procedure|surgeries|service, never provided|performed|rendered|dispensed,
+  not provided|performed|rendered, referring doctor|physician`;
 
 const OTHER_CRIME = `investor, investment, securities, PPP, relief, loan, unemployment, disability,
   romance, voter, election, visa, research, embezzl*, murder, distribut*, trafficking, fentanyl,
-  oxycodone`;
+  oxycodone, naturalization, immigration, bank|bankruptcy|mortgage fraud, sexual`;
 
-const SUSPECT_BILLING = `scheme, billing, billed, falsif*, inflated, inflating`;
+const SUSPECT_BILLING = `scheme, billing, billed, falsif*, inflated, inflating, takedown`;
 
 export const HEALTHCARE_RULES: KeywordRuleSet = {
   rules: [
@@ -40,6 +42,10 @@ export const HEALTHCARE_RULES: KeywordRuleSet = {
     { required: [HEALTH_PROGRAM, BILLING_FRAUD] },
     {
       required: [HEALTH_PROGRAM, `${FRAUD_OR_SCAM}, ${THEFT}, ${SUSPECT_BILLING}`, ENFORCEMENT],
+      excluded: [DATA_OR_DRUG_THEFT],
+    },
+    {
+      required: ['medicare, medicaid, tricare', 'to settle|resolve, settles', DOLLAR_AMOUNT],
       excluded: [DATA_OR_DRUG_THEFT],
     },
     { required: [PROVIDER, BILLING_FRAUD] },

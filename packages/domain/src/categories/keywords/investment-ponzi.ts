@@ -17,8 +17,8 @@ const INVESTMENT_CRIME = `insider trading|trader, boiler room, stock manipulatio
 const PONZI_SCHEME = `ponzi, pyramid scheme`;
 
 const INVESTOR = `investor, investment, securities, commodities, shareholder, hedge fund, forex,
-  financial adviser|advisor|planner, stockbroker, broker dealer, fund|money|wealth manager,
-  pre ipo`;
+  financial adviser|advisor|planner, stockbroker, broker dealer, fund|money|wealth manager, pre ipo,
+  promissory note, equity fund`;
 
 const MARKET_REGULATOR = `SEC, CFTC, FINRA, securities and exchange commission`;
 
@@ -47,11 +47,15 @@ export const INVESTMENT_PONZI_RULES: KeywordRuleSet = {
     { required: [INVESTOR, DEFRAUDING] },
     { required: [INVESTOR, FRAUD, ENFORCEMENT] },
     { required: [INVESTOR, `${THEFT}, scheme`, PROSECUTION] },
+    { required: [INVESTOR, SCAM, PROSECUTION], excluded: [CRYPTOCURRENCY] },
+    { required: ['adviser, advisor, broker', `${THEFT}, ${DEFRAUDING}`, 'client'] },
     { required: ['investors, shareholders', `${DECEPTION}, ${SCAM}`, ENFORCEMENT] },
     { required: [`${FALSE_ACCOUNTS}, market manipulation`, ENFORCEMENT] },
-    { required: ['trader', MANIPULATION, ENFORCEMENT] },
-    { required: ['startup, fintech', 'founder, CEO', FRAUD, ENFORCEMENT] },
-    { required: ['inside|insider|nonpublic information|tip', 'trade, traded, trading, bet'] },
+    { required: ['trader, short seller', MANIPULATION, ENFORCEMENT] },
+    { required: ['startup, start up, fintech', FRAUD, `${PROSECUTION}, accused`] },
+    {
+      required: ['inside|insider|nonpublic information|tip', 'trade, traded, trading, bet, wager'],
+    },
     { required: [MARKET_REGULATOR, FRAUD], excluded: [CRYPTOCURRENCY] },
     // The SEC is also a college sports conference.
     {

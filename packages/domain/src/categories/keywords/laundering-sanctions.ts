@@ -1,17 +1,18 @@
 import type { KeywordRuleSet } from '../keyword-rule';
 import { SANCTIONED_COUNTRY } from './other-countries';
-import { ENFORCEMENT, PROSECUTION, SPORTS } from './shared-vocabulary';
+import { ENFORCEMENT, MONEY, PROSECUTION, SPORTS } from './shared-vocabulary';
 
-const LAUNDERING = `money launder*, launder, laundered, launderer, laundering, AML, fincen,
-  bank secrecy act, money mule, illicit finance|financing,
-  terror|terrorist|terrorism financing|finance, unlicensed|illegal money transmit*|service|transfer,
-  FATF, suspicious activity report, beneficial ownership rule|reporting|database,
-  corporate transparency act`;
+const LAUNDERING = `money launder*, AML, fincen, bank secrecy act, money mule,
+  illicit finance|financing, terror|terrorist|terrorism financing|finance,
+  unlicensed|illegal money transmit*|service|transfer, FATF, suspicious activity report,
+  beneficial ownership rule|reporting|database, corporate transparency act`;
 
 /** Figurative laundering, and AML as acute myeloid leukemia. */
 const UNRELATED_CONTEXT = `leukemia, leukaemia, myeloid, relapsed, refractory, cancer, FDA,
-  AML patient|treatment|drug|therapy, reputation|image|data|information|citation|content launder*,
-  launder* its|his|her|their image|reputation`;
+  AML patient|treatment|drug|therapy, launder* its|his|her|their image|reputation`;
+
+const ILLICIT_MONEY = `${MONEY}, ${ENFORCEMENT}, money, cash, fund, proceeds, profit, bank, firm,
+  drug, cartel, criminal, fraud, scam, scheme, ring, network`;
 
 const SANCTIONS = `sanction, sanctioned, sanctioning`;
 
@@ -22,11 +23,12 @@ const US_AUTHORITY = `US, united states, american, treasury, washington, white h
 /** Courts, professional boards and leagues also impose sanctions. */
 const DISCIPLINARY_CONTEXT = `${SPORTS}, lawyer, attorney, law firm, motion, contempt, misconduct,
   ethics, judge sanctions|threatens|orders|imposes|warns, deposition, defamation, discovery,
-  frivolous, league, student, school, university, doping`;
+  frivolous, league, student, school, university, doping, board|bar|party sanctions,
+  sanctions member|candidate|doctor, censure*`;
 
 const SANCTIONS_PROGRAM = `OFAC, foreign assets control, specially designated, SDN list,
   related|terrorism|narcotics|proliferation|organizations designation,
-  US|treasury|trump|secondary sanctions,
+  US|treasury|trump|secondary sanctions, US|treasury imposes|lifts|eases|issues sanctions,
   sanctions bill|waiver|relief|legislation|case|compliance|enforcement,
   sanctions evasion|evader|violation|busting`;
 
@@ -39,6 +41,7 @@ const VIOLATION = `evasion, evade*, evading, violat*, circumvent*, busting`;
 export const LAUNDERING_SANCTIONS_RULES: KeywordRuleSet = {
   rules: [
     { required: [LAUNDERING], excluded: [UNRELATED_CONTEXT] },
+    { required: ['launder*', ILLICIT_MONEY], excluded: [UNRELATED_CONTEXT] },
     { required: [SANCTIONS_PROGRAM] },
     { required: [SANCTIONS, US_AUTHORITY], excluded: [DISCIPLINARY_CONTEXT] },
     { required: [SANCTIONS, `${US_AUTHORITY}, waive*, waiving`, SANCTIONS_TARGET] },

@@ -1,3 +1,5 @@
+import { FOREIGN_INSTITUTION } from './foreign-institutions';
+
 const EUROPE = `UK, britain, british, brit, briton, england, scotland, scottish, scots, wales,
   welsh, ireland, irish, EU, europe*, eurozone, euro zone|area, france, french, german*, italy,
   italian, spain, spanish, portug*, netherlands, dutch, belgi*, luxembourg, switzerland, swiss,
@@ -7,7 +9,10 @@ const EUROPE = `UK, britain, british, brit, briton, england, scotland, scottish,
   ukrain*, estonia*, latvia*, lithuania*, monaco, vatican, turkey, turkiye, turkish, london,
   manchester, liverpool, glasgow, edinburgh, belfast, yorkshire, cotswold, dublin, paris, berlin,
   frankfurt, munich, rome, milan, madrid, barcelona, lisbon, amsterdam, brussels, zurich, vienna,
-  stockholm, warsaw, prague, budapest, kyiv, istanbul, ankara, isle of man, guernsey, gibraltar`;
+  stockholm, warsaw, prague, budapest, kyiv, istanbul, ankara, isle of man, guernsey, gibraltar,
+  cork, galway, limerick, leeds, cardiff, nottingham*, lancashire, merseyside, cheshire, surrey,
+  geneva, copenhagen, oslo, helsinki, bucharest, belgrade, marbella, mallorca, ibiza, tuscany,
+  sicily, nordic, baltic, balkan, NATO`;
 
 const ASIA_PACIFIC = `china, chinese, hong kong, HK, macau, macao, taiwan*, japan*, south|s korea*,
   india, indian, pakistan*, bangladesh*, sri lanka*, nepal*, bhutan*, maldiv*, afghan*, myanmar,
@@ -20,7 +25,11 @@ const ASIA_PACIFIC = `china, chinese, hong kong, HK, macau, macao, taiwan*, japa
   tamil nadu, kashmir, islamabad, karachi, lahore, sindh, dhaka, colombo, kathmandu, bangkok,
   phuket, pattaya, hanoi, phnom penh, kuala lumpur, penang, johor, sabah, sarawak, jakarta, bali,
   manila, tbilisi, baku, sydney, melbourne, brisbane, perth, adelaide, canberra, queensland, NSW,
-  auckland, christchurch, timor, brunei, pilipinas, solomon islands, samoa, cook islands`;
+  auckland, christchurch, timor, brunei, pilipinas, solomon islands, samoa, cook islands, goa,
+  jaipur, chandigarh, bhopal, indore, patna, nagpur, thane, kochi, surat, ludhiana, jharkhand,
+  chhattisgarh, uttarakhand, andhra, jammu, rawalpindi, peshawar, balochistan, khyber, cebu, davao,
+  quezon, makati, pasay, mindanao, pinoy, PH, selangor, perak, kedah, kelantan, pahang, melaka,
+  putrajaya, kuching, tasmania*, wuhan, guangdong, chongqing`;
 
 const MIDDLE_EAST_AFRICA = `israel*, palestin*, gaza, west bank, leban*, iraq*, jordanian, saudi,
   UAE, emirati, dubai, abu dhabi, qatar*, kuwait*, bahrain*, oman, omani, egypt*, morocc*, algeria*,
@@ -29,50 +38,24 @@ const MIDDLE_EAST_AFRICA = `israel*, palestin*, gaza, west bank, leban*, iraq*, 
   cameroon*, congo*, senegal*, gambia*, liberia*, sierra leone, ivory coast, benin, togo, mali,
   niger, gabon, guinea, madagascar, mauriti*, seychelles, jerusalem, tel aviv, beirut, baghdad,
   riyadh, doha, cairo, lagos, abuja, accra, nairobi, kampala, johannesburg, cape town, pretoria,
-  durban, harare, GCC`;
+  durban, harare, GCC, kano, kaduna, ogun, oyo, enugu, anambra, ibadan, port harcourt, kumasi,
+  mombasa, kisumu, nakuru, gauteng, limpopo, mpumalanga, kwazulu, KZN, tshwane,
+  western|eastern cape, lusaka, sharjah`;
 
 const AMERICAS = `canada, canadian, ontario, quebec, alberta, manitoba, saskatchewan, nova scotia,
   BC, toronto, montreal, vancouver, ottawa, calgary, edmonton, winnipeg, mexico, mexican, brazil*,
   argentin*, chile, chilean, peru, peruvian, colombia*, ecuador*, bolivia*, paraguay*, uruguay*,
   guyan*, panama*, costa rica*, hondura*, guatemala*, salvador*, belize*, haiti*, dominican,
   jamaica*, trinidad, bahamas, barbados, bermuda, cayman, buenos aires, sao paulo, Sask, PEI,
-  newfoundland, british columbia, curacao, aruba, suriname, antigua, grenada`;
-
-const LEADER = `starmer, reeves, farage, burnham, badenoch, macron, sarkozy, le pen, merz, meloni,
-  orban, zelensk*, erdogan, netanyahu, modi, gandhi, imran khan, xi jinping, takaichi, marcos,
-  duterte, najib, anwar, prabowo, albanese, carney, poilievre, sheinbaum, lula, bolsonaro, milei,
-  kirchner, tinubu, ramaphosa, zuma, ruto, mahama, pope, healey, rayner, chalmers, yoon, lee jae,
-  hasina, yunus, kejriwal, sharif, rajapaksa, thaksin, hun sen|manet, ishiba, trudeau, sturgeon,
-  sunak, mandelson, von der leyen, lagarde, pedro sanchez, vucic, babis, fico, tusk, yermak,
-  imamoglu, sisi, petro, noboa, bukele, boluarte, fujimori, museveni, mnangagwa, buhari`;
-
-const INSTITUTION = `minister, ministry, parliament*, ex|former|deputy PM, MP, MPs, MLA, MEP, MEPs,
-  chancellor, councillor, crown court, labour, tory, tories, reform UK, SNP, HMRC, DWP, NHS, FCA,
-  SFO, NCA, ofgem, ofcom, CMA, ISA, ISAs, council tax, stamp duty, national insurance,
-  state pension, universal credit, pensioner, martin lewis, VAT, GST, ECB, BoE, BOJ, BoJ, RBA, RBI,
-  RBNZ, BOK, PBOC, SNB, reserve bank, EPPO, europol, CBI, ED, SEBI, Sebi, BJP, FIR, ITR, FBR, FIA,
-  NAB, EFCC, ICPC, EOCO, MACC, ICAC, KPK, NABU, ASIC, ATO, ACCC, AUSTRAC, RCMP, CRA, FINTRAC,
-  sandiganbayan, anti graft, digital arrest, FTSE, ASX, TSX, garda, gardai, NDP, province,
-  provincial, leaseholder, negative gearing, offence`;
-
-/** Companies with little business in the US. */
-const COMPANY = `sainsbury, tesco, morrisons, asda, lloyds, natwest, BT, vodafone, thames water,
-  unicredit, commerzbank, lufthansa, tata, HDFC, ICICI, SBI, paytm, westpac, commonwealth bank,
-  qantas, telstra, petrobras, pemex, ANZ, TCS, infosys, BHP, hanwha, gazprom, rosatom`;
-
-const CURRENCY = `<foreign-amount>, euros, crore, lakh, Rs, rupee, yuan, naira, cedi, ringgit, baht,
-  peso, rupiah, shilling, dirham, dinar, ruble, rouble,
-  million|billion|multimillion|multibillion pound|won|yen|rand, manat, tenge, lira, zloty, forint`;
+  newfoundland, british columbia, curacao, aruba, suriname, antigua, grenada, saskatoon, halifax,
+  brampton, mississauga, rio de janeiro, bogota, albertan, ontarian`;
 
 export const FOREIGN_PARTY = [
   EUROPE,
   ASIA_PACIFIC,
   MIDDLE_EAST_AFRICA,
   AMERICAS,
-  LEADER,
-  INSTITUTION,
-  COMPANY,
-  CURRENCY,
+  FOREIGN_INSTITUTION,
 ].join(',');
 
 /** Foreign too, except in stories about sanctions and laundering. */
@@ -85,3 +68,11 @@ export const GLOBAL_CRYPTO_CASE = `hacker, crypto|exchange hack, heist, exploit,
 
 /** In a rates story, a war abroad is a cause of price changes and not the story's location. */
 export const FOREIGN_WAR = `<name> war|conflict`;
+
+const NAMESAKE_TOWN = `amsterdam belfast belgrade berlin cairo delhi dublin geneva glasgow halifax
+  lebanon leeds lisbon liverpool london manchester melbourne milan moscow ontario ottawa palestine
+  paris peru rome vancouver vienna warsaw`.replace(/\s+/g, '|');
+
+/** At a US station, these name a US town, a defendant's origin or a member of the clergy. */
+export const US_LOCAL_USAGE = `${NAMESAKE_TOWN} man|woman|couple|resident|police|business|doctor,
+  <name> national|restaurant|citizen, youth|music|church|baptist minister`;
