@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { getDisplayedArticle } from '../../apps/mobile/src/features/story/displayed-article';
 import { createStories, createStory } from '../support/story-factory';
 import { launchApp } from './support/launch-app';
-import { scrollFeed, toggleStar } from './support/user-actions';
+import { scrollList, toggleStar } from './support/user-actions';
 
 // Every render of a row calls getDisplayedArticle once, which makes its calls a render log.
 jest.mock('../../apps/mobile/src/features/story/displayed-article', () => {
@@ -16,7 +16,7 @@ const topStory = createStory({ importance: 100 });
 beforeEach(() => launchApp({ stories: [topStory, ...createStories(999)] }));
 
 test('fewer than 40 of 1,000 rows are mounted after scrolling', async () => {
-  for (const scrollOffset of [2_000, 50_000, 100_000]) await scrollFeed(scrollOffset);
+  for (const scrollOffset of [2_000, 50_000, 100_000]) await scrollList('feed-list', scrollOffset);
   expect(screen.getAllByTestId('story-row', { includeHiddenElements: true }).length).toBeLessThan(
     40,
   );

@@ -14,7 +14,7 @@ import {
   listVisibleHeadlines,
   pressButton,
   pullToRefresh,
-  scrollFeed,
+  scrollList,
 } from './support/user-actions';
 
 const EMPTY_FEED_TEXT = 'No stories yet. Connect to load the feed.';
@@ -98,6 +98,14 @@ describe('automatic sync', () => {
     expect(listVisibleHeadlines()).toEqual(['Downloaded']);
   });
 
+  test('ignores a network event that does not change connectivity', async () => {
+    const { feedClient, networkMonitor } = await launchWithCache();
+    await advanceTime(61_000);
+    act(() => networkMonitor.setOnline(true));
+    await advanceTime();
+    expect(feedClient.fetchFeed).toHaveBeenCalledTimes(1);
+  });
+
   test('counts a failed attempt toward the 60-second limit', async () => {
     const { feedClient } = await launchWithFailingServer();
     await returnToForeground();
@@ -144,7 +152,7 @@ describe('a sync that adds 15 stories while the reader is at row 40', () => {
   beforeEach(async () => {
     const stories = createStories(80);
     const services = await launchApp({ stories });
-    await scrollFeed(40 * 110);
+    await scrollList('feed-list', 40 * 110);
     headlinesBeforeSync = listVisibleHeadlines();
     newStories = createStories(15, { importance: 99 });
     await syncStories(services, [...newStories, ...stories]);

@@ -1,5 +1,5 @@
 export { RootLayout as default } from '../src/navigation/root-layout';
 export { ErrorBoundary } from '../src/navigation/error-boundary';
 
-/** Puts the tabs under a screen that a cold deep link opens, so that it has a way back. */
+/** Makes the tabs the first stack entry, so that back navigation works after a cold deep link. */
 export const unstable_settings = { anchor: '(tabs)' };

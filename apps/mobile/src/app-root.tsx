@@ -7,7 +7,7 @@ import type { AppServices } from './services/app-services';
 
 const ROUTES = require.context('../app', true, /\.tsx?$/);
 
-// This must run before the first render. `AppProviders` hides the splash screen.
+// This must run before the first render. `RootStack` hides the splash screen.
 void SplashScreen.preventAutoHideAsync();
 
 export function AppRoot({ services }: { services: AppServices }): ReactElement {

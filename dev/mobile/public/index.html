@@ -25,6 +25,11 @@
       div:has(+ input[role='switch']) {
         background-color: white !important;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, a list mounts every row. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -37,8 +37,8 @@ export async function pullToRefresh() {
   await advanceTime();
 }
 
-export async function scrollFeed(scrollOffset: number) {
-  fireEvent.scroll(screen.getByTestId('feed-list'), {
+export async function scrollList(testId: string, scrollOffset: number) {
+  fireEvent.scroll(screen.getByTestId(testId), {
     nativeEvent: {
       contentOffset: { x: 0, y: scrollOffset },
       contentSize: { width: 393, height: 200_000 },

@@ -1,4 +1,5 @@
 import { Stack, usePathname, useSegments } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,9 +8,16 @@ import { useNotifications } from '../features/notifications/use-notifications';
 import { StoryActionsSheet } from '../features/story/story-actions-sheet';
 import { closeStoryActions, useStoryActionsStore } from '../features/story/story-actions-store';
 import { useClockUpdates } from '../hooks/use-clock';
+import { hydrateStores } from '../storage/hydrate-stores';
 import { SPACING } from '../ui/theme/tokens';
 import { ToastHost } from '../ui/toast-host';
+import { showToast } from '../ui/toast-store';
 import { useTabBarOffsets } from './tab-bar-metrics';
+
+async function hydrateRemainingStores(): Promise<void> {
+  if (await hydrateStores()) return;
+  showToast("Some of your data couldn't be loaded. Nothing was deleted.");
+}
 
 /** The navigator, the overlays above it, and the effects that run for the app's lifetime. */
 export function RootStack(): ReactElement {
@@ -17,6 +25,7 @@ export function RootStack(): ReactElement {
   const { topOffset, bottomOffset } = useTabBarOffsets();
   const isTabBarVisible = useSegments()[0] === '(tabs)';
   const pathname = usePathname();
+  useEffect(() => void hydrateRemainingStores(), []);
   useClockUpdates();
   useAutomaticSync();
   useNotifications();
@@ -28,6 +37,7 @@ export function RootStack(): ReactElement {
       <View
         aria-hidden={actionsTarget !== null}
         collapsable={false}
+        onLayout={SplashScreen.hide}
         style={StyleSheet.absoluteFill}
       >
         <Stack screenOptions={{ headerShown: false }}>

@@ -12,9 +12,12 @@ export function TabsLayout(): ReactElement {
   useMissingFeedSync();
   return (
     <BottomOverlayHeightContext value={topOffset}>
-      {/* On iOS, a tab that is detached or animated while switching can render black. */}
+      {/*
+        On iOS, a tab that is detached during an animation can render black, so there is none.
+        Disabling detachment instead would give hidden rows a height of 0, and a list would mount
+        all of them.
+      */}
       <Tabs
-        detachInactiveScreens={false}
         screenOptions={{ headerShown: false, animation: 'none', freezeOnBlur: false }}
         tabBar={(tabBarProps) => <TabBar {...tabBarProps} />}
       >

@@ -16,6 +16,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   sectionTitle: 1.7,
 };
 
+/** Android scales `lineHeight` without regard to `maxFontSizeMultiplier`. */
+const NATURAL_LINE_HEIGHT: TextStyle = { lineHeight: undefined };
 const TABULAR_NUMERALS: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export interface AppTextProps extends TextProps {
@@ -41,6 +43,7 @@ export function AppText({
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color], fontWeight: weight },
+        textProps.maxFontSizeMultiplier !== undefined && NATURAL_LINE_HEIGHT,
         isNumeric && TABULAR_NUMERALS,
         style,
       ]}

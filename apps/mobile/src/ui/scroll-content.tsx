@@ -7,15 +7,18 @@ import { useScrollProps } from './use-scroll-props';
 interface ScrollContentProps {
   children: ReactNode;
   maxWidth?: number | '100%';
+  /** Only for screens with an input: iOS can reset the offset of every view that sets it. */
+  avoidsKeyboard?: boolean;
 }
 
 /** A scrolling, centered column of sections. */
 export function ScrollContent({
   children,
   maxWidth = READABLE_WIDTH,
+  avoidsKeyboard = false,
 }: ScrollContentProps): ReactElement {
   return (
-    <ScrollView {...useScrollProps()}>
+    <ScrollView {...useScrollProps()} automaticallyAdjustKeyboardInsets={avoidsKeyboard}>
       <View style={[styles.column, { maxWidth }]}>{children}</View>
     </ScrollView>
   );

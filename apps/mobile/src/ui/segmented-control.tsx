@@ -18,6 +18,8 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** `fill` shares the parent's width. In a row, Yoga would then stretch the control itself. */
+  width?: 'content' | 'fill';
 }
 
 function Thumb({ layout: { x, width } }: { layout: LayoutRectangle }): ReactElement {
@@ -34,6 +36,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  width = 'content',
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const [layouts, setLayouts] = useState<ReadonlyMap<Value, LayoutRectangle>>(new Map());
@@ -46,7 +49,7 @@ export function SegmentedControl<Value extends string | number>({
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={styles.control}>
+    <View role="radiogroup" aria-label={label} collapsable={false} style={styles.control}>
       <View style={styles.track} />
       {selectedLayout && <Thumb layout={selectedLayout} />}
       {options.map((option) => (
@@ -58,7 +61,7 @@ export function SegmentedControl<Value extends string | number>({
           onLayout={({ nativeEvent: { layout } }) =>
             setLayouts((previous) => new Map(previous).set(option.value, layout))
           }
-          style={styles.segment}
+          style={[styles.segment, width === 'fill' && styles.growingSegment]}
         >
           <AppText
             variant="footnote"
@@ -94,9 +97,9 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.selectedControlBackground,
   },
   segment: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACING.md,
   },
+  growingSegment: { flexGrow: 1 },
 }));

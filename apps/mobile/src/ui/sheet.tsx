@@ -56,7 +56,7 @@ export function Sheet({ header, children, onDismiss }: SheetProps): ReactElement
   return (
     <View
       role="dialog"
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={onDismiss}
       style={[styles.overlay, safeAreaStyle]}
     >

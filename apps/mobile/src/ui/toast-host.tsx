@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { useAnnouncement } from '../hooks/use-announcement';
@@ -17,6 +17,7 @@ const ACTION_DURATION_MS = 8000;
 export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElement {
   const styles = useStyles();
   const toast = useToastStore((state) => state.toast);
+  const keyboardHeight = Keyboard.isVisible() ? (Keyboard.metrics()?.height ?? 0) : 0;
   useAnnouncement(toast?.message);
 
   useEffect(() => {
@@ -31,12 +32,12 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+    <View style={styles.overlay}>
       {toast && (
         <Animated.View
           entering={FADE_ENTERING}
           exiting={FADE_EXITING}
-          style={[styles.toast, { marginBottom: bottomOffset }]}
+          style={[styles.toast, { marginBottom: bottomOffset + keyboardHeight }]}
         >
           <AppText
             variant="callout"
@@ -56,7 +57,7 @@ export function ToastHost({ bottomOffset }: { bottomOffset: number }): ReactElem
           )}
         </Animated.View>
       )}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -4,6 +4,9 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 import { createThemedStyles } from './theme/theme';
 import { MIN_TOUCH_TARGET } from './theme/tokens';
 
+/** Keeps a row from showing its pressed state when a scroll starts on it. */
+const ROW_PRESS_DELAY_MS = 80;
+
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   /** `tint` suits rows; `dim` suits text and icons. */
   feedback?: 'tint' | 'dim';
@@ -20,6 +23,7 @@ export function Touchable({
   return (
     <Pressable
       role="button"
+      unstable_pressDelay={feedback === 'tint' ? ROW_PRESS_DELAY_MS : 0}
       style={({ pressed }) => [styles.target, style, pressed && styles[feedback]]}
       {...pressableProps}
     />

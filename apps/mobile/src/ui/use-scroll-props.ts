@@ -7,7 +7,7 @@ import { SPACING } from './theme/tokens';
 /** The height that floating controls cover at the bottom of the window. */
 export const BottomOverlayHeightContext = createContext(0);
 
-/** Returns the props that keep scrolling content clear of the keyboard, tab bar and home indicator. */
+/** Returns the props that keep scrolling content clear of the tab bar and home indicator. */
 export function useScrollProps(): Omit<
   ScrollViewProps,
   'style' | 'maintainVisibleContentPosition'
@@ -15,7 +15,6 @@ export function useScrollProps(): Omit<
   const overlayHeight = useContext(BottomOverlayHeightContext);
   const insets = useSafeAreaInsets();
   return {
-    automaticallyAdjustKeyboardInsets: true,
     contentInsetAdjustmentBehavior: 'never',
     keyboardDismissMode: Platform.select({ ios: 'interactive', android: 'on-drag' }),
     keyboardShouldPersistTaps: 'handled',

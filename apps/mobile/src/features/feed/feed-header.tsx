@@ -26,7 +26,7 @@ export function FeedHeader({
       <View onLayout={(event) => onBriefHeightChange(event.nativeEvent.layout.height)}>
         <BriefCard feed={feed} />
       </View>
-      {/* Once scrolled away, this keeps its height, so a change in connectivity moves no row. */}
+      {/* Outside the viewport the height is fixed, so a connectivity change moves no row. */}
       <View
         onLayout={(event) => setBannerHeight(event.nativeEvent.layout.height)}
         style={!isBriefVisible && { height: bannerHeight, overflow: 'hidden' }}

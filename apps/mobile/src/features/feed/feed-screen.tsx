@@ -1,9 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { useScrollToTop } from 'expo-router';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { TOP_SCROLL_TOLERANCE } from '../../hooks/use-is-scrolled';
 import { useServices } from '../../services/app-services';
 import { useColors } from '../../ui/theme/theme';
 import { StoryList, type StoryListItem } from '../story/story-list';
@@ -17,8 +18,6 @@ import { refreshFeed } from './refresh-feed';
 import { useDisplayedFeed } from './use-displayed-feed';
 import { useFeedSections } from './use-feed-sections';
 import { useIsBriefInset } from './use-is-brief-inset';
-
-const TOP_SCROLL_TOLERANCE = 8;
 
 type ScrollPosition = 'top' | 'within_brief' | 'below_brief';
 
@@ -88,6 +87,7 @@ export function FeedScreen(): ReactElement {
               progressViewOffset={insets.top}
               tintColor={isBriefInset ? colors.textPrimary : colors.textOnBrand}
               colors={[colors.textOnBrand]}
+              style={styles.refreshControl}
             />
           }
         />
@@ -96,3 +96,6 @@ export function FeedScreen(): ReactElement {
     </StorySplitView>
   );
 }
+
+// On iOS, `progressViewOffset` would otherwise move the spinner behind the opaque brief.
+const styles = StyleSheet.create({ refreshControl: { zIndex: 1 } });

@@ -1,7 +1,8 @@
 import { filterStories, type CategoryFilter } from '@dollar-docket/domain/stories/category-filter';
 import { excludeStories } from '@dollar-docket/domain/stories/story';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
+import { useFrozenValue } from '../../hooks/use-frozen-value';
 import type { CachedFeed } from './cached-feed';
 import { useFeed } from './feed-store';
 
@@ -14,9 +15,7 @@ interface DisplayedFeed {
 /** Follows the synced feed, except while `isScrolled`, so that a sync never moves visible rows. */
 export function useDisplayedFeed(isScrolled: boolean, filter: CategoryFilter): DisplayedFeed {
   const latestFeed = useFeed();
-  const [feed, setFeed] = useState(latestFeed);
-  const isDeferred = isScrolled && latestFeed !== null && Boolean(feed?.stories.length);
-  if (feed !== latestFeed && !isDeferred) setFeed(latestFeed);
+  const feed = useFrozenValue(latestFeed, isScrolled);
 
   const newStoryCount = useMemo(() => {
     if (!feed || !latestFeed || feed === latestFeed) return 0;

@@ -64,7 +64,7 @@ export function DailyChart({
           </AppText>
         </View>
       </View>
-      <View role="radiogroup" aria-label="Stories per day" style={styles.bars}>
+      <View role="radiogroup" aria-label="Stories per day" collapsable={false} style={styles.bars}>
         {dailyCounts.map((day, index) => (
           <DailyBar
             key={day.date}

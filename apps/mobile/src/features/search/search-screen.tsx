@@ -9,6 +9,8 @@ import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from '
 
 import { formatCount } from '../../format/format-number';
 import { useAnnouncement } from '../../hooks/use-announcement';
+import { useFrozenValue } from '../../hooks/use-frozen-value';
+import { useIsScrolled } from '../../hooks/use-is-scrolled';
 import { StackHeader } from '../../navigation/stack-header';
 import { TextField } from '../../ui/text-field';
 import { StoryList, type StoryListItem } from '../story/story-list';
@@ -23,7 +25,8 @@ export function SearchScreen(): ReactElement {
 
   const queryText = useDeferredValue(inputText);
   const query = useMemo(() => parseSearchQuery(queryText), [queryText]);
-  const stories = useSearchableStories();
+  const [isScrolled, onScroll] = useIsScrolled();
+  const stories = useFrozenValue(useSearchableStories(), isScrolled);
   const results = useMemo(
     () => (query.status === 'valid' ? searchStories(stories, query.tokens) : []),
     [stories, query],
@@ -56,6 +59,8 @@ export function SearchScreen(): ReactElement {
       <StoryList
         ref={listRef}
         testID="search-results"
+        automaticallyAdjustKeyboardInsets
+        onScroll={onScroll}
         sections={sections}
         placeholder={<SearchPlaceholder queryText={queryText} queryStatus={query.status} />}
         getRowProps={

@@ -10,7 +10,8 @@ export async function openArticle(articleBrowser: ArticleBrowser, url: string): 
     return articleBrowser.openUrl(url).catch(() => showToast(FAILURE_MESSAGE));
   }
 
-  if (!HTTP_URL.test(url) || !useSyncStore.getState().isOnline) showToast(FAILURE_MESSAGE);
-  else if (await articleBrowser.probeUrl(url)) await openBrowser();
+  const { isOnline } = useSyncStore.getState();
+  if (!HTTP_URL.test(url)) showToast(FAILURE_MESSAGE);
+  else if (isOnline && (await articleBrowser.probeUrl(url))) await openBrowser();
   else showToast(FAILURE_MESSAGE, { label: 'Open anyway', onPress: () => void openBrowser() });
 }

@@ -31,7 +31,7 @@ export function ReactionPicker({ storyId, onSelect }: ReactionPickerProps): Reac
   }
 
   return (
-    <View role="radiogroup" aria-label="Your reaction" style={styles.picker}>
+    <View role="radiogroup" aria-label="Your reaction" collapsable={false} style={styles.picker}>
       {REACTION_EMOJIS.map((emoji) => (
         <ScalingPressable
           key={emoji}

@@ -21,7 +21,7 @@ export type StoryListItem =
 
 interface StoryListProps extends Pick<
   FlashListProps<StoryListItem>,
-  'onScroll' | 'refreshControl' | 'testID'
+  'automaticallyAdjustKeyboardInsets' | 'onScroll' | 'refreshControl' | 'testID'
 > {
   ref?: Ref<FlashListRef<StoryListItem>>;
   /** A section without stories is omitted. */

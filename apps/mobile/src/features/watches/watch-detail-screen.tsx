@@ -8,7 +8,7 @@ import { WatchDetails } from './watch-details';
 export function WatchDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const activity = useWatchActivity().find(({ watch }) => watch.id === id);
-  if (activity) return <WatchDetails key={id} {...activity} />;
+  if (activity) return <WatchDetails key={`${id} ${activity.watch.term}`} {...activity} />;
   return (
     <MessageScreen
       icon="eye-off-outline"

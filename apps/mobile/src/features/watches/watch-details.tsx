@@ -8,6 +8,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDay } from '../../format/format-time';
 import { useToday } from '../../hooks/use-clock';
+import { useFrozenValue } from '../../hooks/use-frozen-value';
+import { useIsScrolled } from '../../hooks/use-is-scrolled';
 import { goBack } from '../../navigation/go-back';
 import { StackHeader } from '../../navigation/stack-header';
 import { useServices } from '../../services/app-services';
@@ -29,16 +31,22 @@ function groupStoriesByDay(stories: readonly Story[], today: Date): StorySection
   return [...storiesByDay].map(([title, dayStories]) => ({ title, stories: dayStories }));
 }
 
-export function WatchDetails({ watch, matches, unreadStoryIds }: WatchActivity): ReactElement {
+export function WatchDetails({
+  watch,
+  matches: latestMatches,
+  unreadStoryIds,
+}: WatchActivity): ReactElement {
   const { systemUi } = useServices();
   const today = useToday();
+  const [isScrolled, onScroll] = useIsScrolled();
+  const matches = useFrozenValue(latestMatches, isScrolled);
   const stories = matches.map((match) => match.story);
   const matchStory = createWatchMatcher(watch);
 
   // Rows keep their "New" tag for the whole visit, although the watch is marked as viewed at once.
   const [lastViewedAt] = useState(watch.lastViewedAt);
   const newStories = listUnreadMatches({ lastViewedAt }, matches).map((match) => match.story);
-  const shouldMarkViewed = useIsFocused() && unreadStoryIds.length > 0;
+  const shouldMarkViewed = useIsFocused() && matches === latestMatches && unreadStoryIds.length > 0;
   useEffect(() => {
     if (shouldMarkViewed) markWatchViewed(watch.id).catch(showSaveFailure);
   }, [shouldMarkViewed, watch.id]);
@@ -59,6 +67,7 @@ export function WatchDetails({ watch, matches, unreadStoryIds }: WatchActivity):
       </StackHeader>
       <StoryList
         testID="watch-matches"
+        onScroll={onScroll}
         sections={groupStoriesByDay(stories, today)}
         getRowProps={(story) => ({
           source: matchStory(story),

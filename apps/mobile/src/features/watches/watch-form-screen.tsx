@@ -45,7 +45,7 @@ export function WatchFormScreen(): ReactElement {
   return (
     <Screen>
       <StackHeader presentation="modal" title={isNewWatch ? 'New watch' : 'Edit watch'} />
-      <ScrollContent>
+      <ScrollContent avoidsKeyboard>
         <View style={styles.field}>
           <AppText
             variant="footnote"
@@ -77,6 +77,7 @@ export function WatchFormScreen(): ReactElement {
         {draft.matchField === 'headline' && (
           <SegmentedControl
             label="Label"
+            width="fill"
             options={MATCH_TYPE_OPTIONS}
             value={draft.matchType}
             onChange={(matchType) => updateDraft({ matchType })}

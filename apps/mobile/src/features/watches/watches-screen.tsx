@@ -6,6 +6,8 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatNewStoryCount } from '../../format/format-number';
+import { useFrozenValue } from '../../hooks/use-frozen-value';
+import { useIsScrolled } from '../../hooks/use-is-scrolled';
 import { TabHeader } from '../../navigation/tab-header';
 import { EmptyState } from '../../ui/empty-state';
 import { IconButton } from '../../ui/icon-button';
@@ -34,7 +36,10 @@ function addWatch(): void {
 export function WatchesScreen(): ReactElement {
   const activities = useWatchActivity();
   const unreadStoryCount = useUnreadStoryCount();
-  const stories = useMemo(() => listLatestMatches(activities), [activities]);
+  const latestStories = useMemo(() => listLatestMatches(activities), [activities]);
+  const [isScrolled, onScroll] = useIsScrolled();
+  // A sync changes these rows only by adding unread stories.
+  const stories = useFrozenValue(latestStories, isScrolled && unreadStoryCount > 0);
   const unreadLabel =
     unreadStoryCount > 0 ? formatNewStoryCount(unreadStoryCount) : 'No new stories';
   const subtitle = `${unreadLabel} · ${activities.length} of ${MAX_WATCH_COUNT} watches`;
@@ -60,6 +65,7 @@ export function WatchesScreen(): ReactElement {
       {activities.length > 0 ? (
         <StoryList
           testID="watch-list"
+          onScroll={onScroll}
           sections={[{ title: 'Latest matches', stories }]}
           header={<WatchList activities={activities} />}
           getRowProps={getRowProps}
