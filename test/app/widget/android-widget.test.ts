@@ -5,6 +5,7 @@ import { AndroidWidget } from 'react-native-android-widget/lib/commonjs/AndroidW
 import { syncFeed } from '../../../apps/mobile/src/features/feed/sync-feed';
 import { createNativeWidgetPublisher } from '../../../apps/mobile/src/features/widget/native-widget-publisher.android';
 import { DARK_COLORS, LIGHT_COLORS } from '../../../apps/mobile/src/ui/theme/colors';
+import { setStorageFailure } from '../support/fake-async-storage';
 import { createFakeServices } from '../support/fake-services';
 import { resetStores } from '../support/store-registry';
 import { EXPECTED_LINKS, SNAPSHOT, UPDATE_TIME } from './widget-fixtures';
@@ -115,6 +116,15 @@ describe('without the app running', () => {
       'No stories yet',
       'Open the app to load the feed.',
     ]);
+  });
+
+  test('a storage failure leaves the widget unchanged', async () => {
+    await storeFeed();
+    setStorageFailure((operation) => operation === 'read');
+
+    await runHeadlessTask('WIDGET_UPDATE');
+
+    expect(AndroidWidget.drawWidgetById).not.toHaveBeenCalled();
   });
 
   test('a taller widget adds the category and the source', async () => {

@@ -5,8 +5,7 @@ import {
 } from 'react-native-android-widget';
 
 import type { WidgetPublisher } from '../../services/widget-publisher';
-import { hydrateStores } from '../../storage/hydrate-stores';
-import { getFeed } from '../feed/feed-store';
+import { feedCache, getFeed } from '../feed/feed-store';
 import { renderWidgetLayout } from './android/widget-layout';
 import { WIDGET_NAME } from './widget-content';
 import { buildWidgetSnapshot } from './widget-snapshot';
@@ -16,8 +15,8 @@ async function handleWidgetTask({
   widgetInfo,
   renderWidget,
 }: WidgetTaskHandlerProps): Promise<void> {
-  await hydrateStores();
-  renderWidget(renderWidgetLayout(buildWidgetSnapshot(getFeed()), widgetInfo));
+  const isHydrated = await feedCache.hydrate();
+  if (isHydrated) renderWidget(renderWidgetLayout(buildWidgetSnapshot(getFeed()), widgetInfo));
 }
 
 export function createNativeWidgetPublisher(): WidgetPublisher {
