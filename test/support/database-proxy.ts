@@ -3,7 +3,7 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
 const DEFAULT_POSTGRES_PORT = 5432;
 
-export interface DatabaseProxy {
+interface DatabaseProxy {
   /** Reaches the same database through the proxy. */
   databaseUrl: string;
   /** Closes all connections, and closes new ones at once until `acceptConnections`. */

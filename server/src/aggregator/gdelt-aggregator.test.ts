@@ -1,6 +1,8 @@
 import { gzipSync } from 'node:zlib';
-import { afterEach, beforeEach, expect, test, vi } from 'vitest';
+import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 
+import { startHttpServer } from '../../../dev/http-server';
+import { encodeFile } from '../../../dev/stub-aggregator/article-list-file';
 import { startStubAggregator } from '../../../dev/stub-aggregator/stub-aggregator';
 import { waitUntil } from '../../../test/support/wait-until';
 import { GdeltAggregator } from './gdelt-aggregator';
@@ -37,6 +39,26 @@ test('appends the UTC file path to the path of the base URL', async () => {
   await readFile({ baseUrl: `${stub.url}/mirror/` });
 
   expect(stub.requestedPaths).toEqual(['/mirror/gdeltv3/gal/20270304050600.gal.json.gz']);
+});
+
+test('repeats a request whose connection closes before the response', async () => {
+  const handleRequest = vi.fn((_request, response) => response.end(encodeFile(RECORDS)));
+  handleRequest.mockImplementationOnce((request) => request.socket.destroy());
+  const server = await startHttpServer(handleRequest);
+  onTestFinished(server.close);
+
+  await readFile({ baseUrl: server.url });
+
+  expect(receivedRecords).toEqual(RECORDS);
+});
+
+test('rejects if the connection closes during the body', async () => {
+  const server = await startHttpServer((request, response) => {
+    response.write(encodeFile(RECORDS).subarray(0, 500), () => request.socket.end());
+  });
+  onTestFinished(server.close);
+
+  await expect(readFile({ baseUrl: server.url })).rejects.toThrow('terminated');
 });
 
 test.each([403, 404])('treats status %i as a file without records', async (statusCode) => {

@@ -15,6 +15,13 @@ const FILE_LIMITS: JsonLinesLimits = {
 };
 /** GDELT has no file listing, and its storage can answer 403 for an object that does not exist. */
 const ABSENT_STATUS_CODES = [403, 404];
+const REQUEST_HEADERS = { 'accept-encoding': 'identity', 'user-agent': 'DollarDocket/1.0' };
+
+/** Repeats a failed request once, because a server can close an idle connection as it is reused. */
+function requestFile(url: string, signal: AbortSignal): Promise<Response> {
+  const sendRequest = (): Promise<Response> => fetch(url, { headers: REQUEST_HEADERS, signal });
+  return sendRequest().catch(sendRequest);
+}
 
 /** @throws Unless the status of the unsuccessful `response` means that the file is absent. */
 function assertFileAbsent({ status, headers }: Response): void {
@@ -43,10 +50,7 @@ export class GdeltAggregator implements NewsAggregator {
     }, DOWNLOAD_TIMEOUT_MS);
     const signal = AbortSignal.any([callerSignal, timeoutController.signal]);
     try {
-      const response = await fetch(this.#getFileUrl(fileTime), {
-        headers: { 'accept-encoding': 'identity', 'user-agent': 'DollarDocket/1.0' },
-        signal,
-      });
+      const response = await requestFile(this.#getFileUrl(fileTime), signal);
       if (response.status === 200 && response.body) {
         const gunzip = addAbortSignal(signal, createGunzip());
         // The callback is empty because iterating over `chunks` throws the error of either stream.

@@ -12,7 +12,10 @@ import { restoreStoryIndex } from './restore-story-index';
 import { upsertArticles, upsertStories } from './upsert-rows';
 import { writeInBatches } from './write-in-batches';
 
-/** Assigns `articles` in `index`, and stores the added and corrected ones with their stories. */
+/**
+ * Assigns `articles` in `index`, and stores the added and corrected ones. Their stories follow,
+ * which the deferred foreign key allows, so each story is built and written once.
+ */
 async function storeArticles(
   transaction: Database,
   index: StoryIndex,
