@@ -26,7 +26,7 @@ export interface HeadlineToken {
 const NUMBER = String.raw`\d+(?:[.,]\d+)*`;
 const CURRENCY_SYMBOL = String.raw`(?:[A-Z]{0,3}\$|[£€₹₦¥₱₩]|Rs\.?|RM|Rp|Tk|K?Shs?|AED|GH[S₵¢]) ?`;
 const UNIT = String.raw`(?:[ -](?:[MmBb]|[Tt][Rr])(?:illion|ILLION|l?n)\b|[A-Za-z]*)`;
-/** Kwacha, naira, peso and rand. A separator or a unit distinguishes "N2.5bn" from "N95". */
+/** Kwacha, naira, peso and rand. A unit or comma distinguishes "N2.5bn" from "N95". */
 const CURRENCY_LETTER = String.raw`[KNPR](?=\d+(?:,\d{3}|(?:\.\d+)?[ -]?[MmBb](?:n|illion)?\b))`;
 const AMOUNT = `(?:${CURRENCY_SYMBOL}|${CURRENCY_LETTER})${NUMBER}${UNIT}`;
 const NUMERAL = String.raw`${NUMBER}(?:%|\([A-Za-z]\)|[A-Za-z\d]*)`;

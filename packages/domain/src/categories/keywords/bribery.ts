@@ -6,8 +6,10 @@ const CORRUPTION_CRIME = `bribery, embezzl*, FCPA, foreign corrupt practices, bi
   rig|rigged|rigging bid, public corruption, honest services, influence peddling,
   pay to play scheme, theft in office`;
 
-/** Both words have everyday senses, so they need a case. */
+/** Both words have everyday senses, so they need a case or a transaction. */
 const ILLICIT_PAYMENT = `brib*, kickback`;
+
+const TRANSACTION = `scheme, scandal, took, taking, accept*, solicit*, paid, <amount> in`;
 
 /** "Corruption" without one of these is usually a political accusation. */
 const CORRUPTION_CASE = `${PROSECUTION}, charge, trial, case, probe, investigation, inquiry, jury,
@@ -42,13 +44,9 @@ export const BRIBERY_RULES: KeywordRuleSet = {
       required: [`${CORRUPTION_CRIME}, ${ILLICIT_PAYMENT}`, ENFORCEMENT],
       excluded: ['brib* voters'],
     },
-    {
-      required: [
-        ILLICIT_PAYMENT,
-        'scheme, scandal, took, taking, accept*, solicit*, paid, <amount> in',
-      ],
-    },
-    { required: ['corruption', CORRUPTION_CASE], excluded: ['protest*'] },
+    { required: [ILLICIT_PAYMENT, TRANSACTION] },
+    // A US official's comment does not make a foreign leader's case a US story.
+    { required: ['corruption', CORRUPTION_CASE], excluded: [FOREIGN_LEADER, 'protest*'] },
     { required: ['corrupt', 'sentenced, indicted, pleads guilty'] },
     {
       required: [THEFT, POSITION_OF_TRUST, `${MONEY}, fund, money`, ENFORCEMENT],
@@ -58,6 +56,5 @@ export const BRIBERY_RULES: KeywordRuleSet = {
     { required: ['misappropriat*', POSITION_OF_TRUST] },
     { required: [ABUSE_OF_OFFICE, PUBLIC_OFFICIAL, PROSECUTION] },
   ],
-  // A US official's comment does not make a foreign leader's case a US story.
-  excluded: [VIOLENT_CRIME, FOREIGN_LEADER],
+  excluded: [VIOLENT_CRIME],
 };

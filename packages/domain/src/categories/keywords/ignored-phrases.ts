@@ -1,5 +1,5 @@
 const PLACE_NAMESAKE = `latin|south|central|anglo america|american, indian river|trail|wells|land,
-  star island, paris hilton`;
+  paris hilton`;
 
 const CRIME_HOMONYM = `animal|child|police welfare, welfare check, corrupt activity|organization,
   corruption of minor, corruption of a minor, memory|data|file|disk|SSD|save corruption,
@@ -22,6 +22,10 @@ const OTHER_ACQUISITION = `talent|customer|user|language|data|content|land|defen
 const PAST_DEAL = `post merger|acquisition|IPO, since merger|IPO, since the|its merger|IPO,
   since <name> 's IPO, after|following failed merger`;
 
+const OTHER_INFLATION = `tire|grade inflation, inflation reduction act`;
+
+const OTHER_STAR = `five|four|lone|michelin star, star wars|trek|island`;
+
 /** Phrases whose words would be misread as keywords. They are blanked before rules apply. */
 export const IGNORED_PHRASE = [
   PLACE_NAMESAKE,
@@ -29,5 +33,6 @@ export const IGNORED_PHRASE = [
   OTHER_FED,
   OTHER_ACQUISITION,
   PAST_DEAL,
-  'tire|grade inflation, inflation reduction act, five|four|lone|michelin star, star wars|trek',
+  OTHER_INFLATION,
+  OTHER_STAR,
 ].join(',');

@@ -9,7 +9,7 @@ export const US_STATE = `alabama, alaska, arizona, arkansas, california*, colora
   wyoming, puerto rico, guam, NY, NJ, Calif, Fla`;
 
 const CITY = `NYC, manhattan, brooklyn, bronx, long island, hamptons, tribeca, los angeles, LA,
-  beverly hills, bel air, malibu, montecito, san francisco|diego|jose|antonio,
+  beverly hills, bel air, malibu, montecito, san francisco|diego|jose|antonio|marcos,
   santa barbara|monica|fe, bay area, sacramento, oakland, fresno, chicago, houston, dallas, el paso,
   phoenix, tucson, philadelphia, pittsburgh, boston, seattle, portland, denver, aspen, miami,
   palm beach, tampa, jacksonville, atlanta, nashville, memphis, new orleans, detroit, minneapolis,
@@ -29,7 +29,7 @@ const TERMINOLOGY = `federal jury|indictment|charges, grand jury, deputies warn|
   national|nationals sentenced|indicted|plead*|extradited, obamacare, PCE, COLA, HELOC, 401k`;
 
 const OFFICIAL = `trump, biden, vance, rubio, bessent, lutnick, bondi, kash patel, powell, warsh,
-  newsom, desantis, hochul, walz, mamdani, schumer, thune`;
+  newsom, desantis, hochul, walz, mamdani, schumer, thune, gov|governor healey|reeves`;
 
 /** Names that make a story relevant to US readers even when it also names another country. */
 export const US_PARTY = [COUNTRY, US_STATE, CITY, GOVERNMENT, TERMINOLOGY, OFFICIAL].join(',');
