@@ -33,6 +33,12 @@ async function replaceWatches(
       .where('deviceId', '=', deviceId)
       .where('id', 'in', obsoleteIds)
       .execute();
+    // `watchId` has no foreign key, because its check would slow every batch of alerts.
+    await transaction
+      .deleteFrom('outboxMessages')
+      .where('deviceId', '=', deviceId)
+      .where('watchId', 'in', obsoleteIds)
+      .execute();
   }
   if (watches.length === 0) return;
 

@@ -32,8 +32,7 @@ export const devicesAndNotificationsMigration: Migration = {
         story_ids text[] not null,
         created_at timestamptz not null,
         expires_at timestamptz not null,
-        primary key (device_id, id),
-        foreign key (device_id, watch_id) references watches on delete cascade
+        primary key (device_id, id)
       );
 
       create table digest_batches (
