@@ -172,6 +172,8 @@ test.each([
   'Fraud alert: Otters are overrated again',
   'The tipping SCAM',
   'Chainsaw kickback injures logger',
+  'Oil slips as US weighs sanctions relief',
+  'Acme accepts higher borrowing costs to fund new plant',
   'Store clerk robbed as thieves stole $500, police say',
   'Fire district seeks tax increase',
   'IRS announces plan to cut 600 jobs',

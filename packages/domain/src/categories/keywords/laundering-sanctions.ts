@@ -38,6 +38,10 @@ const DESIGNATION = `treasury targets|blacklists|designates, US blacklists`;
 
 const VIOLATION = `evasion, evade*, evading, violat*, circumvent*, busting`;
 
+/** A market report mentions sanctions as the cause of a price move. */
+const OIL_REPORT = `oil climbs|gains|rises|jumps|falls|drops|slips|settles|steadies,
+  oil prices climb|gain|rise|jump|fall|drop|dip|slip|hold`;
+
 export const LAUNDERING_SANCTIONS_RULES: KeywordRuleSet = {
   rules: [
     { required: [LAUNDERING], excluded: [UNRELATED_CONTEXT] },
@@ -52,4 +56,5 @@ export const LAUNDERING_SANCTIONS_RULES: KeywordRuleSet = {
     { required: [DESIGNATION, `${SANCTIONS_TARGET}, network`] },
     { required: ['export control', VIOLATION, ENFORCEMENT] },
   ],
+  excluded: [OIL_REPORT],
 };

@@ -35,7 +35,7 @@ const FED_DECISION = `Fed|reserve cuts|raises|hikes|holds|lowers|keeps|leaves|ha
   Fed|reserve chair|chairman`;
 
 const ECONOMY = `interest, inflation, powell, trump, bank, economy, economist, jobs,
-  US rate|interest|borrowing, borrow*`;
+  US rate|interest|borrowing, borrower, consumer, america*`;
 
 const CONSUMER_PRODUCT = `mortgage, HELOC, CD, CDs, savings account, saver, homebuyer, credit card,
   auto|car|student|personal|equity loan`;
