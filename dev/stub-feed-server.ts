@@ -2,7 +2,7 @@ import type { IncomingMessage, ServerResponse } from 'node:http';
 
 import { startHttpServer, type HttpServer, type ListenOptions } from './http-server';
 
-export type FeedServerFault =
+type FeedServerFault =
   { type: 'delay'; delayMs: number } | { type: 'server-error' } | { type: 'dropped-connection' };
 
 export interface StubFeedServer extends HttpServer {
