@@ -16,7 +16,11 @@ import { fakeNotificationCenter } from './notifications/fake-notification-center
 import { FakeNotificationHost } from './notifications/fake-notification-host';
 import { createFakePushGateway } from './notifications/fake-push-gateway';
 import { registerPreviewFont } from './preview-font';
-import { previewArticleBrowser, previewSystemUi } from './preview-services';
+import {
+  createPreviewNetworkMonitor,
+  previewArticleBrowser,
+  previewSystemUi,
+} from './preview-services';
 
 const isBrowserPreview = Platform.OS === 'web';
 const apiUrl = getDevelopmentApiUrl();
@@ -27,7 +31,7 @@ const services: AppServices = {
   articleBrowser: isBrowserPreview ? previewArticleBrowser : nativeArticleBrowser,
   deviceClient,
   feedClient: createFeedClient(apiUrl),
-  networkMonitor: nativeNetworkMonitor,
+  networkMonitor: isBrowserPreview ? createPreviewNetworkMonitor(apiUrl) : nativeNetworkMonitor,
   pushGateway,
   systemUi: isBrowserPreview ? previewSystemUi : nativeSystemUi,
   widgetPublisher: fakeWidgetPublisher,

@@ -1,4 +1,5 @@
 import type { ArticleBrowser } from '@dollar-docket/mobile/src/services/article-browser';
+import type { NetworkMonitor } from '@dollar-docket/mobile/src/services/network-monitor';
 import type { SystemUi } from '@dollar-docket/mobile/src/services/system-ui';
 
 export const previewArticleBrowser: ArticleBrowser = {
@@ -16,3 +17,27 @@ export const previewSystemUi: SystemUi = {
       colorScheme === 'system' ? 'light dark' : colorScheme;
   },
 };
+
+/** A browser reports no connection on a computer without a network, where `apiUrl` still answers. */
+export function createPreviewNetworkMonitor(apiUrl: string): NetworkMonitor {
+  async function isOnline(): Promise<boolean> {
+    if (navigator.onLine) return true;
+    return fetch(`${apiUrl}/health`, { mode: 'no-cors' }).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  return {
+    isOnline,
+    addListener: (listener) => {
+      const controller = new AbortController();
+      for (const eventType of ['online', 'offline']) {
+        window.addEventListener(eventType, () => void isOnline().then(listener), {
+          signal: controller.signal,
+        });
+      }
+      return () => controller.abort();
+    },
+  };
+}

@@ -42,6 +42,6 @@ export async function swipeRowOpen(row: Locator): Promise<void> {
 /** Reloads the app without a connection. The bundle still loads, as it does on a phone. */
 export async function relaunchOffline(page: Page, path = '/'): Promise<void> {
   await page.addInitScript("Object.defineProperty(navigator, 'onLine', { value: false })");
-  await page.route(/\/(feed|device)\b/, (route) => route.abort('internetdisconnected'));
+  await page.route(/\/(feed|device|health)\b/, (route) => route.abort('internetdisconnected'));
   await page.goto(path);
 }
