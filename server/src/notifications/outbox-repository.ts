@@ -3,7 +3,7 @@ import { MAX_FEED_STORY_COUNT } from '@dollar-docket/domain/stories/feed';
 import { sql } from 'kysely';
 
 import type { Database } from '../database/tables';
-import { resolveStoryIds } from './resolve-story-ids';
+import { loadStoryResolver } from './story-resolver';
 
 /** A device can acknowledge this many messages within its rate limit. */
 const MAX_RESPONSE_MESSAGE_COUNT = 100;
@@ -34,8 +34,12 @@ export async function listPendingMessages(
     .orderBy('cumulativeStoryCount')
     .limit(MAX_RESPONSE_MESSAGE_COUNT)
     .execute();
-  const messages = await resolveStoryIds(database, rows, now);
-  return messages.map((message) => ({ ...message, createdAt: message.createdAt.toISOString() }));
+  const resolveStories = await loadStoryResolver(database, rows, now);
+  return rows.map(({ storyIds, createdAt, ...message }) => ({
+    ...message,
+    stories: resolveStories(storyIds),
+    createdAt: createdAt.toISOString(),
+  }));
 }
 
 /** Deletes the message, if it exists, and excludes the stories of a digest from later digests. */

@@ -74,15 +74,16 @@ async function queueFieldMatches(
 
   await sql`
     insert into watch_alert_queues as queue (device_id, watch_id, next_alert_at, story_ids)
-    select device_id, id, ${now}, array(
-      select story_id from unnest("storyIds", "changeTimes") as story (story_id, changed_at)
-      where changed_at >= registered_at
-      limit ${MAX_QUEUED_STORY_COUNT}
-    )
+    select device_id, id, ${now}, (
+      case when registered_at <= all("changeTimes") then "storyIds" else array(
+        select story_id from unnest("storyIds", "changeTimes") as story (story_id, changed_at)
+        where registered_at <= changed_at
+      ) end
+    )[1:${MAX_QUEUED_STORY_COUNT}]
     from json_to_recordset(${JSON.stringify(termMatches)})
       as matches (term text, "indexToken" text, "storyIds" text[], "changeTimes" timestamptz[])
     join watches on (match_field, index_token, watches.term) = (${matchField}, "indexToken", matches.term)
-    where "changeTimes"[1] >= registered_at
+    where registered_at <= any("changeTimes")
     order by device_id, id
     for key share of watches
     on conflict (device_id, watch_id) do update

@@ -55,6 +55,7 @@ export const devicesAndNotificationsMigration: Migration = {
         source_names text[] not null
       );
 
+      -- A batch updates every row, and free space in the page avoids new index entries.
       create table watch_alert_queues (
         device_id uuid not null,
         watch_id uuid not null,
@@ -62,7 +63,7 @@ export const devicesAndNotificationsMigration: Migration = {
         next_alert_at timestamptz not null,
         primary key (device_id, watch_id),
         foreign key (device_id, watch_id) references watches on delete cascade
-      );
+      ) with (fillfactor = 50);
     `.execute(database);
   },
 };

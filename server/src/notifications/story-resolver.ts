@@ -4,16 +4,16 @@ import { sql } from 'kysely';
 
 import type { Database } from '../database/tables';
 
-/**
- * Replaces the `storyIds` of each row with the stories, scored at `now`, in one query. Omits
- * stories that have expired.
- */
-export async function resolveStoryIds<Row extends { storyIds: string[] }>(
+/** Returns the stories of `storyIds` in the same order, without those that have expired. */
+export type StoryResolver = (storyIds: readonly string[]) => Story[];
+
+/** Reads the stories of all `rows` in one query, and scores them at `now`. */
+export async function loadStoryResolver(
   database: Database,
-  rows: readonly Row[],
+  rows: readonly { storyIds: readonly string[] }[],
   now: Date,
-): Promise<(Omit<Row, 'storyIds'> & { stories: Story[] })[]> {
-  if (rows.length === 0) return [];
+): Promise<StoryResolver> {
+  if (rows.length === 0) return () => [];
   const distinctIds = [...new Set(rows.flatMap((row) => row.storyIds))];
   const storyRows = await database
     .selectFrom('stories')
@@ -23,8 +23,5 @@ export async function resolveStoryIds<Row extends { storyIds: string[] }>(
   const storiesById = new Map(
     storyRows.map(({ content }) => [content.id, scoreStory(content, now)]),
   );
-  return rows.map(({ storyIds, ...row }) => ({
-    ...row,
-    stories: storyIds.flatMap((storyId) => storiesById.get(storyId) ?? []),
-  }));
+  return (storyIds) => storyIds.flatMap((storyId) => storiesById.get(storyId) ?? []);
 }
