@@ -43,15 +43,18 @@ function parseQuantity(numberText: string, unit = ''): number {
 /** Reads a range such as "$5-10 million" as one amount with the value of its upper bound. */
 function parseAmount(match: RegExpMatchArray, followingText: string): Amount {
   const [amountText, numberText = '', unit] = match;
-  const [rangeText = '', separator, upperText = '', upperUnit] =
-    RANGE_END.exec(followingText) ?? [];
+  const amount = { amountText, amountUsd: parseQuantity(numberText, unit) };
+  const rangeMatch = RANGE_END.exec(followingText);
+  if (!rangeMatch) return amount;
+
+  const [rangeText, separator, upperText = '', upperUnit] = rangeMatch;
   // In "$500 to 2 million residents" and "$500 to 900 workers", the second number is a count.
   const boundRatio = parseQuantity(upperText) / parseQuantity(numberText);
   const isRange =
     boundRatio > 1 && boundRatio <= 10 && (upperUnit !== undefined || separator?.length === 1);
   return isRange
     ? { amountText: amountText + rangeText, amountUsd: parseQuantity(upperText, upperUnit ?? unit) }
-    : { amountText, amountUsd: parseQuantity(numberText, unit) };
+    : amount;
 }
 
 /** Returns every US dollar amount in `headline`, in order. */

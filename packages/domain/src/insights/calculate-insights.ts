@@ -7,7 +7,7 @@ import {
   RANKING_LENGTH,
   selectLargestAmounts,
   selectMostCovered,
-  sortByCount,
+  selectTopCounts,
   sumCounts,
   type CountEntry,
 } from './rankings';
@@ -47,9 +47,9 @@ export function calculateInsights(
       date,
       storyCount: allSummaries.get(date)?.storyIds.length ?? (coveredDates.has(date) ? 0 : null),
     })),
-    categoryCounts: sortByCount(sumCounts(days.map((day) => day.categoryCounts))),
+    categoryCounts: selectTopCounts(sumCounts(days.map((day) => day.categoryCounts))),
     largestAmountStories: selectLargestAmounts(days.flatMap((day) => day.largestAmountStories)),
     mostCoveredStories: selectMostCovered(days.flatMap((day) => day.mostCoveredStories)),
-    topSourceCounts: sortByCount(sourceCounts).slice(0, RANKING_LENGTH),
+    topSourceCounts: selectTopCounts(sourceCounts, RANKING_LENGTH),
   };
 }

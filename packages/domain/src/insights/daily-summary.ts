@@ -43,8 +43,8 @@ function countStoriesBySource(stories: readonly Story[]): Map<string, number> {
 function extendSummary(summary: DailySummary, stories: readonly Story[]): DailySummary {
   return {
     storyIds: summary.storyIds.concat(stories.map((story) => story.id)),
-    categoryCounts: sumCounts([summary.categoryCounts, countStoriesByCategory(stories)]),
-    sourceCounts: sumCounts([summary.sourceCounts, countStoriesBySource(stories)]),
+    categoryCounts: sumCounts([summary.categoryCounts, [...countStoriesByCategory(stories)]]),
+    sourceCounts: sumCounts([summary.sourceCounts, [...countStoriesBySource(stories)]]),
     largestAmountStories: selectLargestAmounts(summary.largestAmountStories.concat(stories)),
     mostCoveredStories: selectMostCovered(summary.mostCoveredStories.concat(stories)),
   };
@@ -60,7 +60,7 @@ export function summarizeStories(
 ): DailySummaries {
   const uncountedStories = new Map(stories.map((story) => [story.id, story]));
   for (const summary of summaries.values()) {
-    for (const storyId of summary.storyIds) uncountedStories.delete(storyId);
+    summary.storyIds.forEach((storyId) => uncountedStories.delete(storyId));
   }
 
   const storiesByDate = groupBy(uncountedStories.values(), (story) =>

@@ -22,8 +22,8 @@ export function parseSearchQuery(text: string): SearchQuery {
 /** Returns the stories whose headlines and source names contain every token, in input order. */
 export function searchStories(stories: readonly Story[], tokens: readonly string[]): Story[] {
   return stories.filter((story) => {
-    const { headlines, sourceNames } = getFoldedStoryText(story);
-    return tokens.every((token) => headlines.includes(token) || sourceNames.includes(token));
+    const storyText = getFoldedStoryText(story);
+    return tokens.every((token) => storyText.includes(token));
   });
 }
 

@@ -1,25 +1,27 @@
+import { memoizeByIdentity } from '../collections/memoize-by-identity';
 import { foldText } from '../text/fold-text';
 import { listStoryHeadlines, type Story } from './story';
 
 export type StoryText = Pick<Story, 'headline' | 'sources'>;
 
-/** Each field holds one folded value per line. A folded term has no newline, so it cannot span two. */
-interface FoldedStoryText {
-  headlines: string;
-  sourceNames: string;
-}
+/**
+ * Returns a story's folded headlines and source names, one per line. A folded term has no newline,
+ * so it cannot span two of them.
+ */
+export const getFoldedStoryText = memoizeByIdentity((story: StoryText): string =>
+  listStoryHeadlines(story)
+    .concat(story.sources.map((source) => source.name))
+    .map(foldText)
+    .join('\n'),
+);
 
-const foldedTextByStory = new WeakMap<StoryText, FoldedStoryText>();
+/** Saves a lookup per story when 50 watches scan the same array. */
+const listFoldedStoryTexts = memoizeByIdentity((stories: readonly Story[]): string[] =>
+  stories.map(getFoldedStoryText),
+);
 
-/** Returns the text that watches and search compare, computed once per `story` object. */
-export function getFoldedStoryText(story: StoryText): FoldedStoryText {
-  let foldedText = foldedTextByStory.get(story);
-  if (!foldedText) {
-    foldedText = {
-      headlines: listStoryHeadlines(story).map(foldText).join('\n'),
-      sourceNames: story.sources.map((source) => foldText(source.name)).join('\n'),
-    };
-    foldedTextByStory.set(story, foldedText);
-  }
-  return foldedText;
+/** Returns the stories with `foldedText` anywhere in a headline or a source name. */
+export function filterStoriesContaining(stories: readonly Story[], foldedText: string): Story[] {
+  const storyTexts = listFoldedStoryTexts(stories);
+  return stories.filter((_, index) => storyTexts[index]?.includes(foldedText));
 }

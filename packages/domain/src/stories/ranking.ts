@@ -9,7 +9,7 @@ export const TOP_STORY_WINDOW_HOURS = 24;
 export const TOP_STORY_COUNT = 3;
 
 function countDistinctHeadlines(story: Story): number {
-  if (story.sources.length === 1) return 1;
+  if (story.sources.every((source) => source.headline === undefined)) return 1;
   return new Set(listStoryHeadlines(story).map(normalizeHeadline)).size;
 }
 

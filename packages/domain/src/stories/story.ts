@@ -11,24 +11,27 @@ const storySourceSchema = z.object({
   headline: z.string().optional(),
 });
 
-export const storySchema = z.object({
-  id: z.string().min(1),
-  headline: z.string().min(1),
-  url: z.string(),
-  sourceName: z.string(),
-  /** One entry per outlet, including the outlet of the displayed article. */
-  sources: z.array(storySourceSchema).min(1),
-  publishedAt: z.iso.datetime(),
-  category: z.enum(CATEGORY_KEYS),
-  matchedKeywords: z.array(z.string()).optional(),
-  /** An exact substring of `headline`. */
-  amountText: z.string().nullable(),
-  amountUsd: z.number().nullable(),
-  importance: z.number().min(0).max(100),
-  firstSeenAt: z.iso.datetime(),
-  /** The time at which `importance` was computed. The app copies it from `generatedAt`. */
-  scoredAt: z.iso.datetime().optional(),
-});
+/** Compiled, because the app validates 1,000 stories before it shows the first screen. */
+export const storySchema = z.compile(
+  z.object({
+    id: z.string().min(1),
+    headline: z.string().min(1),
+    url: z.string(),
+    sourceName: z.string(),
+    /** One entry per outlet, including the outlet of the displayed article. */
+    sources: z.array(storySourceSchema).min(1),
+    publishedAt: z.iso.datetime(),
+    category: z.enum(CATEGORY_KEYS),
+    matchedKeywords: z.array(z.string()).optional(),
+    /** An exact substring of `headline`. */
+    amountText: z.string().nullable(),
+    amountUsd: z.number().nullable(),
+    importance: z.number().min(0).max(100),
+    firstSeenAt: z.iso.datetime(),
+    /** The time at which `importance` was computed. The app copies it from `generatedAt`. */
+    scoredAt: z.iso.datetime().optional(),
+  }),
+);
 
 export type StorySource = z.infer<typeof storySourceSchema>;
 export type Story = z.infer<typeof storySchema>;

@@ -1,5 +1,5 @@
 import { getFoldedStoryText, type StoryText } from '../stories/folded-story-text';
-import type { StorySource } from '../stories/story';
+import { listStoryHeadlines, type StorySource } from '../stories/story';
 import { foldText } from '../text/fold-text';
 import type { WatchCriteria } from './watch';
 
@@ -42,15 +42,18 @@ export function createWatchMatcher(criteria: WatchCriteria): WatchMatcher {
 
   if (criteria.matchField === 'source') {
     return (story) => {
-      if (!getFoldedStoryText(story).sourceNames.includes(foldedTerm)) return undefined;
+      if (!getFoldedStoryText(story).includes(foldedTerm)) return undefined;
       return story.sources.find((source) => foldSourceName(source.name) === foldedTerm);
     };
   }
+
+  function isMatchingHeadline(headline: string): boolean {
+    return containsWholeTerm(foldText(headline), foldedTerm);
+  }
+
   return (story) => {
-    if (!containsWholeTerm(getFoldedStoryText(story).headlines, foldedTerm)) return undefined;
-    const matchingSources = story.sources.filter((source) =>
-      containsWholeTerm(foldText(source.headline ?? story.headline), foldedTerm),
-    );
-    return matchingSources.find((source) => source.headline === undefined) ?? matchingSources[0];
+    if (!getFoldedStoryText(story).includes(foldedTerm)) return undefined;
+    const headline = listStoryHeadlines(story).find(isMatchingHeadline);
+    return story.sources.find((source) => (source.headline ?? story.headline) === headline);
   };
 }

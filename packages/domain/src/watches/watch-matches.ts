@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
+import { filterStoriesContaining } from '../stories/folded-story-text';
 import { sortByTime } from '../stories/ranking';
 import { storySchema, type Story } from '../stories/story';
-import { createWatchMatcher } from './match-watch';
+import { createWatchMatcher, foldWatchTerm } from './match-watch';
 import type { Watch, WatchCriteria } from './watch';
 
 export const MAX_WATCH_MATCH_COUNT = 100;
@@ -27,7 +28,9 @@ export function mergeWatchMatches(
 ): WatchMatch[] {
   const matchStory = createWatchMatcher(criteria);
   const previousTimes = new Map(previousMatches.map((match) => [match.story.id, match.matchedAt]));
-  const candidates = previousMatches.map((match) => match.story).concat(stories);
+  const candidates = previousMatches
+    .map((match) => match.story)
+    .concat(filterStoriesContaining(stories, foldWatchTerm(criteria)));
   const storiesById = new Map(candidates.filter(matchStory).map((story) => [story.id, story]));
   return sortByTime([...storiesById.values()])
     .slice(0, MAX_WATCH_MATCH_COUNT)
