@@ -1,6 +1,9 @@
 import type { WidgetPublisher } from '@dollar-docket/mobile/src/services/widget-publisher';
 
-/** Logs the widget's headlines, because Expo Go and the browser preview have no home screen widget. */
+/**
+ * Logs the widget's headlines, because Expo Go and the browser preview have no
+ * home screen widget.
+ */
 export const fakeWidgetPublisher: WidgetPublisher = {
   publishSnapshot: ({ stories }) => {
     console.info(

@@ -11,7 +11,10 @@ const FONT_MODULES_BY_WEIGHT = {
   700: Inter_700Bold,
 };
 
-/** Registers the font that public/index.html names, so that the preview looks alike on every computer. */
+/**
+ * Registers the font that public/index.html names, so that the preview looks alike
+ * on every computer.
+ */
 export function registerPreviewFont(): void {
   for (const [weight, fontModule] of Object.entries(FONT_MODULES_BY_WEIGHT)) {
     const source = `url("${Asset.fromModule(fontModule).uri}")`;

@@ -18,7 +18,10 @@ export const previewSystemUi: SystemUi = {
   },
 };
 
-/** A browser reports no connection on a computer without a network, where `apiUrl` still answers. */
+/**
+ * A browser reports no connection on a computer without a network, where `apiUrl`
+ * still answers.
+ */
 export function createPreviewNetworkMonitor(apiUrl: string): NetworkMonitor {
   async function isOnline(): Promise<boolean> {
     if (navigator.onLine) return true;

@@ -23,8 +23,11 @@ export interface PageOptions {
   deviceScaleFactor?: number;
 }
 
-export interface PreviewSession {
-  /** Returns a blank page with empty storage, like a fresh install. `page.goto('/')` launches the app. */
+interface PreviewSession {
+  /**
+   * Returns a blank page with empty storage, like a fresh install. `page.goto('/')`
+   * launches the app.
+   */
   createPage: (options: PageOptions) => Promise<Page>;
   close: () => Promise<void>;
 }

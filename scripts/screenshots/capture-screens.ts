@@ -11,7 +11,7 @@ import {
 } from '../../dev/preview/page-actions';
 
 /** Saves the page's current state as the screenshot `name`. */
-export type CaptureScreen = (name: string) => Promise<void>;
+type CaptureScreen = (name: string) => Promise<void>;
 
 async function scrollContent(page: Page, distance: number): Promise<void> {
   await page.mouse.move(200, 400);

@@ -4,7 +4,10 @@ import { randomUUID } from 'node:crypto';
 
 import type { Database } from '../../server/src/database/tables';
 
-/** Stores new or changed stories as an ingestion at `ingestedAt` does, with one new article each. */
+/**
+ * Stores new or changed stories as an ingestion at `ingestedAt` does, with one new
+ * article each.
+ */
 export async function storeStories(
   database: Database,
   stories: readonly Story[],

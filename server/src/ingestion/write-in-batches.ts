@@ -1,6 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
 
-/** Creating the rows of one batch blocks the event loop, and requests are served between batches. */
+/**
+ * Creating the rows of one batch blocks the event loop, and requests are served
+ * between batches.
+ */
 const BATCH_SIZE = 100;
 
 interface BatchOperations<Item, Row> {

@@ -1,6 +1,6 @@
 import { Alert, Appearance, Platform, Share } from 'react-native';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message: string;
   confirmLabel: string;

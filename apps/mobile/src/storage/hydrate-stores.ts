@@ -9,7 +9,10 @@ import { reactions } from '../features/story/reaction-store';
 import { watches, watchMatches } from '../features/watches/watch-store';
 
 const LAUNCH_STORES = [themeSetting, digestSettings, feedCache, savedStories, watches, reactions];
-/** These can be several times larger than the feed cache, and the first screen does not need them. */
+/**
+ * These can be several times larger than the feed cache, and the first screen does
+ * not need them.
+ */
 const HISTORY_STORES = [watchMatches, dailySummaries, missedDates, notifiedStories];
 
 /** Reads the stores that the first screen needs. */

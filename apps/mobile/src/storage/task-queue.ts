@@ -1,6 +1,9 @@
 type EnqueueTask = <Result>(task: () => Promise<Result>) => Promise<Result>;
 
-/** Returns a function that runs tasks one at a time, in call order. A failure affects only its caller. */
+/**
+ * Returns a function that runs tasks one at a time, in call order. A failure
+ * affects only its caller.
+ */
 export function createTaskQueue(): EnqueueTask {
   let lastTask: Promise<unknown> = Promise.resolve();
   return (task) => {

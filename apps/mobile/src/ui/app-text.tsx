@@ -5,7 +5,7 @@ import type { ColorToken } from './theme/colors';
 import { useColors } from './theme/theme';
 import { TYPOGRAPHY } from './theme/tokens';
 
-export type TextVariant = keyof typeof TYPOGRAPHY;
+type TextVariant = keyof typeof TYPOGRAPHY;
 
 /** Titles scale less than body text, as the system's own do, so that long words still fit. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {

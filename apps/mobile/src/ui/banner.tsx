@@ -7,7 +7,7 @@ import { Icon, type IconName } from './icon';
 import { createThemedStyles } from './theme/theme';
 import { RADII, SPACING } from './theme/tokens';
 
-export interface BannerProps {
+interface BannerProps {
   icon: IconName;
   message: string;
   variant?: 'neutral' | 'caution';

@@ -29,7 +29,10 @@ export interface Insights {
   topSourceCounts: CountEntry<string>[];
 }
 
-/** Combines `feed` and `summaries` over the `dayCount` local days that end with the day of `now`. */
+/**
+ * Combines `feed` and `summaries` over the `dayCount` local days that end with the
+ * day of `now`.
+ */
 export function calculateInsights(
   feed: Feed | null,
   summaries: DailySummaries,

@@ -5,7 +5,7 @@ import { getNewsUpdateTime, isNewsStale } from './feed-coverage';
 import { isPublishedWithinHours, TOP_STORY_COUNT, TOP_STORY_WINDOW_HOURS } from './ranking';
 import type { Story } from './story';
 
-export interface Brief {
+interface Brief {
   storyCount: number;
   topStories: Story[];
   busiestCategory: { category: CategoryKey; storyCount: number } | undefined;

@@ -7,7 +7,10 @@ import { useClock } from '../../hooks/use-clock';
 import { Banner } from '../../ui/banner';
 import { useFeed, useSyncStore } from './feed-store';
 
-/** Renders a banner if the device is offline or `lastIngestedAt` is stale, and otherwise nothing. */
+/**
+ * Renders a banner if the device is offline or `lastIngestedAt` is stale, and
+ * otherwise nothing.
+ */
 export function FeedStatusBanner({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
   const feed = useFeed();
   const isOnline = useSyncStore((state) => state.isOnline);

@@ -14,7 +14,7 @@ export const MIN_SYNC_INTERVAL_MS = 60_000;
 
 /** A `manual` sync may follow a failed attempt at once, and is attempted even when offline. */
 export type SyncTrigger = 'automatic' | 'manual';
-export type SyncResult = 'updated' | 'up_to_date' | 'skipped' | 'download_failed' | 'save_failed';
+type SyncResult = 'updated' | 'up_to_date' | 'skipped' | 'download_failed' | 'save_failed';
 
 const enqueueTask = createTaskQueue();
 
@@ -42,7 +42,10 @@ async function downloadFeed({ feedClient }: AppServices): Promise<CachedFeed | n
   }
 }
 
-/** Replaces the cache last. The earlier steps are idempotent, so the next sync repeats them safely. */
+/**
+ * Replaces the cache last. The earlier steps are idempotent, so the next sync
+ * repeats them safely.
+ */
 async function storeFeed(feed: CachedFeed): Promise<void> {
   const previousFeed = feedCache.getValue();
   if (previousFeed) {

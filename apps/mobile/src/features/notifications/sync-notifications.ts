@@ -19,7 +19,10 @@ async function attemptRegistration(services: AppServices): Promise<boolean> {
   return hasSucceeded;
 }
 
-/** Brings the registration up to date. Resolves to false on a failure, which the next sync retries. */
+/**
+ * Brings the registration up to date. Resolves to false on a failure, which the
+ * next sync retries.
+ */
 export function syncRegistration(services: AppServices): Promise<boolean> {
   return enqueueTask(() => attemptRegistration(services));
 }

@@ -9,7 +9,10 @@ interface StorySelection {
   showStory: (story: Story) => void;
 }
 
-/** Passes the tapped copy to the story screen, because a sync may have evicted it from the cache. */
+/**
+ * Passes the tapped copy to the story screen, because a sync may have evicted it
+ * from the cache.
+ */
 export const useTappedStoryStore = create<{ story: Story | null }>(() => ({ story: null }));
 
 function openStoryScreen(story: Story): void {

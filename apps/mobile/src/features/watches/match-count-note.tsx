@@ -12,7 +12,10 @@ import { useAnnouncement } from '../../hooks/use-announcement';
 import { Note } from '../../ui/note';
 import { useFeed } from '../feed/feed-store';
 
-/** Shows how many cached stories `criteria` matches, or the length limits if its term is invalid. */
+/**
+ * Shows how many cached stories `criteria` matches, or the length limits if its
+ * term is invalid.
+ */
 export function MatchCountNote({ criteria }: { criteria: WatchCriteria }): ReactElement {
   const stories = useFeed()?.stories ?? [];
   const message = watchTermSchema.safeParse(criteria.term).success

@@ -38,7 +38,10 @@ export function findDraftError(draft: WatchDraft): string | undefined {
   return findWatchError(draft, otherWatches);
 }
 
-/** Adds or replaces a watch that passed `findDraftError`. Stories that already match count as read. */
+/**
+ * Adds or replaces a watch that passed `findDraftError`. Stories that already
+ * match count as read.
+ */
 export async function saveWatch(draft: WatchDraft): Promise<void> {
   const now = new Date().toISOString();
   const watch: Watch = {

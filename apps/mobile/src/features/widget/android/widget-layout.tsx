@@ -16,7 +16,10 @@ interface WidgetCardProps {
   colors: Colors;
 }
 
-/** The widget library calls this and its descendants as plain functions, so hooks are unavailable. */
+/**
+ * The widget library calls this and its descendants as plain functions, so hooks
+ * are unavailable.
+ */
 function WidgetCard({
   content: { updateLabel, rows },
   metrics,
