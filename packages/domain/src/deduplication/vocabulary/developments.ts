@@ -10,11 +10,19 @@ export const DEVELOPMENTS: [string, RegExp][] = [
   ['denial', /\b(?:deny|denie[sd]|refutes?|disputes?|insists?)\b/],
   ['approval', /\b(?:approves?|approval|clears?|allows?)\b/],
   ['delay', /\b(?:delay|postpon|pause|suspend|halt)/],
-  ['reversal', /\b(?:lift|ease|waive|exempt|reprieve|revers|backtrack)/],
+  [
+    'reversal',
+    /\b(?:lift|eas(?:e|es|ed|ing) (?:\S+ ){0,2}sanction|waive|exempt|reprieve|revers|backtrack)/,
+  ],
   ['request', /\b(?:urges?|urging|calls? (?:on|for)|demands?|asks?|letter|press(?:es)?)\b/],
-  ['legislation', /\b(?:bill\b|legislation|lawmaker|senat|congress|parliament)/],
+  ['legislation', /\b(?:bill\b|legislation|lawmakers|senate|senators|congress\b|parliament)/],
   ['retaliation', /\b(?:retaliat|countermeasure|counters?\b|shield)/],
   ['departure', /\b(?:resign|quits?\b|steps? down|fired|ousted|layoff|job cuts)/],
   ['earnings', /\b(?:earnings|profits?|revenue)\b/],
   ['poll', /\b(?:polls?|survey)\b/],
+  ['study', /\b(?:study|researchers|economists)\b/],
+  [
+    'reaction',
+    /\b(?:backlash|blasts?|cheer|condemn|critici[sz]|decr[yi]|denounc|frustrat|prais|slams?\b)/,
+  ],
 ];

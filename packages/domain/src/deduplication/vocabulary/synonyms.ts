@@ -45,6 +45,7 @@ const POLICY = [
   'announce, unveil, launch, reveal',
   'impose, slap',
   'uncover, expose',
+  'exempt, exemption, carve out',
   'bill, legislation',
   'lawmaker, congress',
   'governor, gov',
@@ -72,8 +73,8 @@ const OFFENSES = [
 ];
 
 const MONEY = [
-  'rise, rose, jump, surge, climb, soar, spike, increase, hike, high, higher, highest',
-  'fall, fell, drop, dip, decline, slip, slide, low, lower, lowest',
+  'rise, rose, jump, surge, climb, soar, spike, skyrocket, increase, hike, high, higher, highest',
+  'fall, fell, drop, dip, decline, slip, slide, plunge, tumble, pullback, retreat, low, lower, lowest',
   'inflation, cpi, consumer prices',
   'wholesale, ppi, producer prices, wholesale prices',
   'refund, rebate, payout, redress',
@@ -112,6 +113,9 @@ const OTHER_WORDS = [
   'healthcare, health care',
   'childcare, child care, daycare, day care',
   'center, centre',
+  'marijuana, cannabis',
+  'fix, correct',
+  'mistake, error',
   'africa, african',
   'asia, asian',
   'data center, data centre',
