@@ -97,6 +97,9 @@ async function captureSearch(page: Page, captureScreen: CaptureScreen): Promise<
 async function captureSettings(page: Page, captureScreen: CaptureScreen): Promise<void> {
   await page.goto('/settings');
   await captureScreen('settings');
+  await page.getByRole('radio', { name: 'Categories' }).click();
+  await page.getByRole('checkbox', { name: 'Scam alerts' }).click();
+  await captureScreen('settings-categories');
   await scrollContent(page, 5000);
   await captureScreen('settings-about');
 }

@@ -27,3 +27,10 @@ test.each([null, '$9M'])(
     });
   },
 );
+
+test('an amount that is not highlighted allows no line break either', () => {
+  const headline = 'Acme raises $30 million at $1 billion valuation';
+  expect(splitHeadline({ headline, amountText: '$1 billion' }).prefix).toBe(
+    'Acme raises $30\u00a0million at ',
+  );
+});

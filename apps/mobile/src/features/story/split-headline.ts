@@ -1,3 +1,4 @@
+import { listAmounts } from '@dollar-docket/domain/amounts/extract-amount';
 import type { Story } from '@dollar-docket/domain/stories/story';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -16,6 +17,17 @@ function findAmountIndex(headline: string, amountText: string): number {
   return /[A-Z]/.test(headline.charAt(index - 1)) ? headline.lastIndexOf(amountText) : index;
 }
 
+function replaceBreakableCharacters(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE).replaceAll('-', NO_BREAK_HYPHEN);
+}
+
+function preventAmountBreaks(text: string): string {
+  return listAmounts(text).reduce(
+    (result, { amountText }) => result.replace(amountText, replaceBreakableCharacters),
+    text,
+  );
+}
+
 export function splitHeadline({
   headline,
   amountText,
@@ -24,13 +36,13 @@ export function splitHeadline({
     return { prefix: headline, amount: '', suffix: '' };
   const index = findAmountIndex(headline, amountText);
   return {
-    prefix: headline.slice(0, index),
-    amount: amountText.replaceAll(' ', NO_BREAK_SPACE).replaceAll('-', NO_BREAK_HYPHEN),
-    suffix: headline.slice(index + amountText.length),
+    prefix: preventAmountBreaks(headline.slice(0, index)),
+    amount: replaceBreakableCharacters(amountText),
+    suffix: preventAmountBreaks(headline.slice(index + amountText.length)),
   };
 }
 
-/** Returns the headline as plain text whose amount allows no line break. */
+/** Returns the headline as plain text whose amounts allow no line break. */
 export function formatPlainHeadline(article: Pick<Story, 'headline' | 'amountText'>): string {
   const { prefix, amount, suffix } = splitHeadline(article);
   return prefix + amount + suffix;
