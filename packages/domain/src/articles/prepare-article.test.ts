@@ -152,3 +152,7 @@ describe('dropped records', () => {
     );
   });
 });
+
+test.each(['EN', 'en-US', ' en '])('accepts lang=%j as English', (lang) => {
+  expect(prepareRecord({ lang }).status).toBe('accepted');
+});

@@ -23,7 +23,7 @@ const recordSchema = z.object({
   domain: z.string().max(MAX_HOSTNAME_LENGTH).nullish(),
   outletName: z.string().max(MAX_OUTLET_NAME_LENGTH).nullish(),
   title: z.string().max(MAX_TITLE_LENGTH),
-  lang: z.string(),
+  lang: z.string().trim(),
 });
 const dateSchema = z.union([
   z.iso.datetime({ offset: true }),
