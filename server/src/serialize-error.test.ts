@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import pg from 'pg';
 import { expect, test } from 'vitest';
 
@@ -22,8 +22,8 @@ test('uses the code of an error without a message', () => {
 });
 
 test('replaces any IP address', () => {
-  fc.assert(
-    fc.property(fc.oneof(fc.ipV4(), fc.ipV6()), (address) => {
+  fastCheck.assert(
+    fastCheck.property(fastCheck.oneof(fastCheck.ipV4(), fastCheck.ipV6()), (address) => {
       const { message } = serializeError(new Error(`connect ETIMEDOUT ${address}:5432`));
 
       expect(message).toMatch(/^connect ETIMEDOUT \[address\](:5432)?$/);

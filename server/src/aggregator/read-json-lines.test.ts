@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { readJsonLines } from './read-json-lines';
@@ -21,11 +21,11 @@ async function readValues(text, limits = {}, chunkSize = 3) {
 }
 
 test('returns each value within maxLineLength, for any chunk size', async () => {
-  const valuesArbitrary = fc.array(fc.string({ unit: 'grapheme' }));
-  const sizeArbitrary = fc.integer({ min: 1, max: 40 });
+  const valuesArbitrary = fastCheck.array(fastCheck.string({ unit: 'grapheme' }));
+  const sizeArbitrary = fastCheck.integer({ min: 1, max: 40 });
 
-  await fc.assert(
-    fc.asyncProperty(
+  await fastCheck.assert(
+    fastCheck.asyncProperty(
       valuesArbitrary,
       sizeArbitrary,
       sizeArbitrary,

@@ -1,5 +1,5 @@
 import { createWatchMatcher } from '@dollar-docket/domain/watches/match-watch';
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { createStory } from '../../../test/support/story-factory';
@@ -21,13 +21,16 @@ test('the index token of a source watch ignores a leading "The"', () => {
 });
 
 test('a headline has the index token of every term that matches it', () => {
-  const texts = fc.string({ unit: fc.constantFrom(..."abAB1 &'’.+(-éßøЖ中💰"), maxLength: 6 });
+  const texts = fastCheck.string({
+    unit: fastCheck.constantFrom(..."abAB1 &'’.+(-éßøЖ中💰"),
+    maxLength: 6,
+  });
 
-  fc.assert(
-    fc.property(texts, texts, texts, (prefix, term, suffix) => {
+  fastCheck.assert(
+    fastCheck.property(texts, texts, texts, (prefix, term, suffix) => {
       const criteria = { term, matchField: 'headline' };
       const headline = prefix + term + suffix;
-      fc.pre(createWatchMatcher(criteria)(createStory({ headline })) !== undefined);
+      fastCheck.pre(createWatchMatcher(criteria)(createStory({ headline })) !== undefined);
 
       expect(listIndexTokens(headline)).toContain(getWatchIndexToken(criteria));
     }),

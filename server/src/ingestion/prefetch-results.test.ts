@@ -1,13 +1,13 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
 import { prefetchResults } from './prefetch-results';
 
 test('yields every result in input order, with exactly `concurrency` loads ahead', async () => {
-  await fc.assert(
-    fc.asyncProperty(
-      fc.array(fc.nat()),
-      fc.integer({ min: 1, max: 5 }),
+  await fastCheck.assert(
+    fastCheck.asyncProperty(
+      fastCheck.array(fastCheck.nat()),
+      fastCheck.integer({ min: 1, max: 5 }),
       async (items, concurrency) => {
         const loadResult = vi.fn(async (item) => item * 2);
         const results = [];

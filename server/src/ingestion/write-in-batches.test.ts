@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { expect, test, vi } from 'vitest';
 
 import { writeInBatches } from './write-in-batches';
@@ -8,17 +8,21 @@ function createItems(itemCount) {
 }
 
 test('writes every created row once, in order, and no empty batch', async () => {
-  await fc.assert(
-    fc.asyncProperty(fc.nat(500), fc.integer({ min: 1, max: 300 }), async (itemCount, divisor) => {
-      const items = createItems(itemCount);
-      const createRows = (batch) => batch.filter((item) => item % divisor === 0);
-      const writeRows = vi.fn(() => Promise.resolve());
+  await fastCheck.assert(
+    fastCheck.asyncProperty(
+      fastCheck.nat(500),
+      fastCheck.integer({ min: 1, max: 300 }),
+      async (itemCount, divisor) => {
+        const items = createItems(itemCount);
+        const createRows = (batch) => batch.filter((item) => item % divisor === 0);
+        const writeRows = vi.fn(() => Promise.resolve());
 
-      await writeInBatches(items, new AbortController().signal, { createRows, writeRows });
+        await writeInBatches(items, new AbortController().signal, { createRows, writeRows });
 
-      expect(writeRows.mock.calls.flat(2)).toEqual(createRows(items));
-      expect(writeRows).not.toHaveBeenCalledWith([]);
-    }),
+        expect(writeRows.mock.calls.flat(2)).toEqual(createRows(items));
+        expect(writeRows).not.toHaveBeenCalledWith([]);
+      },
+    ),
     { seed: 1 },
   );
 });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { findDueDigestBatch } from './digest-schedule';
@@ -39,10 +39,14 @@ test('a batch is due exactly when the hour in New York is 8, 13 or 19', () => {
     hour: 'numeric',
     hourCycle: 'h23',
   });
-  const dates = fc.date({ min: new Date('2027'), max: new Date('2030'), noInvalidDate: true });
+  const dates = fastCheck.date({
+    min: new Date('2027'),
+    max: new Date('2030'),
+    noInvalidDate: true,
+  });
 
-  fc.assert(
-    fc.property(dates, (now) => {
+  fastCheck.assert(
+    fastCheck.property(dates, (now) => {
       const isBatchHour = [8, 13, 19].includes(Number(hourFormat.format(now)));
       expect(findDueDigestBatch(now) !== null).toBe(isBatchHour);
     }),

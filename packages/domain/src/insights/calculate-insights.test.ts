@@ -1,5 +1,5 @@
 import { subDays, subHours } from 'date-fns';
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { createFeed, createSources, createStory } from '../../../../test/support/story-factory';
@@ -72,18 +72,18 @@ describe('calculateInsights', () => {
   });
 
   test('totals and rankings do not depend on which stories have left the cache', () => {
-    const storyArbitrary = fc
+    const storyArbitrary = fastCheck
       .record({
-        publishedAt: fc.nat(60).map((ageHours) => subHours(NOW, ageHours).toISOString()),
-        category: fc.constantFrom(...CATEGORY_KEYS),
-        amountUsd: fc.option(fc.nat(20)),
-        sources: fc.integer({ min: 1, max: 14 }).map(createSources),
+        publishedAt: fastCheck.nat(60).map((ageHours) => subHours(NOW, ageHours).toISOString()),
+        category: fastCheck.constantFrom(...CATEGORY_KEYS),
+        amountUsd: fastCheck.option(fastCheck.nat(20)),
+        sources: fastCheck.integer({ min: 1, max: 14 }).map(createSources),
       })
       .map(createStory);
-    fc.assert(
-      fc.property(
-        fc.array(storyArbitrary, { minLength: 60 }),
-        fc.nat(60),
+    fastCheck.assert(
+      fastCheck.property(
+        fastCheck.array(storyArbitrary, { minLength: 60 }),
+        fastCheck.nat(60),
         (stories, evictedCount) => {
           const insights = calculateWeekInsights(
             stories.slice(evictedCount),

@@ -1,5 +1,5 @@
 import { subHours, subMinutes } from 'date-fns';
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { createSources, createStory } from '../../../../test/support/story-factory';
@@ -71,13 +71,13 @@ describe('getImportanceBreakdown', () => {
   });
 
   test('the capped sum of the components equals the score', () => {
-    const parameters = fc.record({
-      sourceCount: fc.integer({ min: 1, max: 60 }),
-      amountUsd: fc.constantFrom(null, 10, 5e6, 5e9),
-      ageMinutes: fc.nat(40 * 60),
+    const parameters = fastCheck.record({
+      sourceCount: fastCheck.integer({ min: 1, max: 60 }),
+      amountUsd: fastCheck.constantFrom(null, 10, 5e6, 5e9),
+      ageMinutes: fastCheck.nat(40 * 60),
     });
-    fc.assert(
-      fc.property(parameters.map(createScoredStory), (story) => {
+    fastCheck.assert(
+      fastCheck.property(parameters.map(createScoredStory), (story) => {
         const { coverageScore, amountScore, recencyScore } = getImportanceBreakdown(story);
         expect(Math.min(100, coverageScore + amountScore + recencyScore)).toBe(story.importance);
       }),

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { createSources, createStory } from '../../../../test/support/story-factory';
@@ -63,9 +63,9 @@ describe('headline watch', () => {
   });
 
   test('any printable term matches itself between spaces, in any case', () => {
-    const terms = fc.string({ minLength: 2 }).filter((term) => term.trim() !== '');
-    fc.assert(
-      fc.property(terms, (term) => {
+    const terms = fastCheck.string({ minLength: 2 }).filter((term) => term.trim() !== '');
+    fastCheck.assert(
+      fastCheck.property(terms, (term) => {
         expect(isHeadlineMatch(term, `Court hears ${term.toUpperCase()} case`)).toBe(true);
       }),
       { seed: 1, numRuns: 500 },
@@ -73,10 +73,10 @@ describe('headline watch', () => {
   });
 
   test('no term matches inside a longer word', () => {
-    fc.assert(
-      fc.property(
-        fc.stringMatching(/^[a-z0-9]{2,12}$/),
-        fc.constantFrom('x', '7', 'é', 'ж'),
+    fastCheck.assert(
+      fastCheck.property(
+        fastCheck.stringMatching(/^[a-z0-9]{2,12}$/),
+        fastCheck.constantFrom('x', '7', 'é', 'ж'),
         (term, affix) => {
           expect(isHeadlineMatch(term, `${affix}${term} ${term}${affix}`)).toBe(false);
         },
