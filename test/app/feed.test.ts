@@ -87,7 +87,7 @@ describe('category filter', () => {
     expect(listVisibleHeadlines()).toEqual(['Yesterday']);
   });
 
-  test('an empty category offers a way back to all stories', async () => {
+  test('an empty category has a button that clears the filter', async () => {
     await pressElement(screen.getByRole('checkbox', { name: 'Crypto fraud, 0 stories' }));
     await pressButton('Show all stories');
     expect(listVisibleHeadlines()).toHaveLength(4);

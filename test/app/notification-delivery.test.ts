@@ -132,7 +132,7 @@ describe.each([
   });
 });
 
-test('a notified story that no feed had opens offline from a cold start, with a way back', async () => {
+test('a notified story that no feed had opens offline from a cold start, with back navigation', async () => {
   screen.unmount();
   deviceClient.messages = [
     createMessage({ stories: [createStory({ headline: 'Toll text scam' })] }),

@@ -17,7 +17,7 @@ interface StoriesTable {
 }
 
 interface ArticlesTable extends Article {
-  /** The hash of `url`, which can exceed the size limit of an index entry. */
+  /** The hash of `url`, which keeps the primary key's index small. */
   id: string;
   storyId: string;
   /** The order in which articles were assigned to stories. */

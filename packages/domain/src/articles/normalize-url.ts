@@ -1,4 +1,3 @@
-/** A normalized URL is ASCII, so this is below PostgreSQL's 2,704-byte limit for a btree key. */
 const MAX_URL_LENGTH = 2048;
 
 /** Captures origin, path, query and fragment. A URL with credentials does not match. */

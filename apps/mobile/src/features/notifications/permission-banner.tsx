@@ -15,7 +15,7 @@ const BANNER_CONTENTS = {
     label: 'Open system settings',
     runAction: openNotificationSettings,
   },
-  // Restoring a backup keeps the user's choices but not the permission.
+  // A choice is stored before the prompt is answered, so the app can exit between the two.
   undetermined: {
     message: 'Dollar Docket needs your permission to send notifications.',
     label: 'Allow notifications',
