@@ -1,12 +1,6 @@
-import { STORY_RETENTION_DAYS, type UnscoredStory } from '@dollar-docket/domain/stories/story';
-import { millisecondsInDay } from 'date-fns/constants';
+import type { UnscoredStory } from '@dollar-docket/domain/stories/story';
 
 import type { Database } from './tables';
-
-/** Returns the earliest `publishedAt` that is still stored at `now`. */
-export function getRetentionCutoff(now: Date): Date {
-  return new Date(now.getTime() - STORY_RETENTION_DAYS * millisecondsInDay);
-}
 
 /** Returns up to `limit` stories published from `start` until before `end`, newest first. */
 export async function listNewestStories(

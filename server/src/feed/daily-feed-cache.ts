@@ -1,7 +1,9 @@
+import { getRetentionCutoff } from '@dollar-docket/domain/stories/story';
+import { getEpochDay } from '@dollar-docket/domain/time/epoch-day';
 import { millisecondsInDay } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
 
-import { getRetentionCutoff, listNewestStories } from '../database/story-queries';
+import { listNewestStories } from '../database/story-queries';
 import type { Database } from '../database/tables';
 import { buildFeedSnapshot, type FeedSnapshot } from './feed-snapshot';
 
@@ -9,10 +11,6 @@ const MAX_DAILY_STORY_COUNT = 5000;
 const MAX_CACHE_BYTES = 64 * 1024 * 1024;
 /** Stands for every expired or future day, so arbitrary dates cause no additional queries. */
 const EMPTY_EPOCH_DAY = 0;
-
-function getEpochDay(time: Date): number {
-  return Math.floor(time.getTime() / millisecondsInDay);
-}
 
 /** Builds the snapshot of a UTC day on its first request. Concurrent requests share one query. */
 export class DailyFeedCache {
@@ -39,10 +37,10 @@ export class DailyFeedCache {
   }
 
   getSnapshot(date: Date): Promise<FeedSnapshot> {
-    const epochDay = getEpochDay(date);
+    const epochDay = getEpochDay(date.getTime());
     const isRetained =
-      epochDay >= getEpochDay(getRetentionCutoff(this.#generatedAt)) &&
-      epochDay <= getEpochDay(this.#generatedAt);
+      epochDay >= getEpochDay(getRetentionCutoff(this.#generatedAt).getTime()) &&
+      epochDay <= getEpochDay(this.#generatedAt.getTime());
     return this.#snapshotsByEpochDay.forceFetch(isRetained ? epochDay : EMPTY_EPOCH_DAY);
   }
 }

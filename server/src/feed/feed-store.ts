@@ -1,9 +1,9 @@
 import { MAX_FEED_STORY_COUNT } from '@dollar-docket/domain/stories/feed';
+import { getRetentionCutoff } from '@dollar-docket/domain/stories/story';
 
 import type { Clock } from '../clock';
 import {
   countStories,
-  getRetentionCutoff,
   listNewestStories,
   readLatestChangeSequence,
 } from '../database/story-queries';

@@ -1,4 +1,5 @@
-import { getRetentionCutoff } from '../database/story-queries';
+import { getRetentionCutoff } from '@dollar-docket/domain/stories/story';
+
 import type { Database } from '../database/tables';
 
 /** Deletes expired stories with their articles, and the progress of files that are as old. */

@@ -1,4 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
 import { getHostname } from 'tldts';
 import { z } from 'zod';
 
@@ -7,12 +6,11 @@ import { categorizeHeadline, type HeadlineDropReason } from '../categories/categ
 import { isEnglishHeadline } from '../headlines/is-english-headline';
 import { sanitizeHeadline } from '../headlines/sanitize-headline';
 import { sanitizeText } from '../headlines/sanitize-text';
-import { STORY_RETENTION_DAYS } from '../stories/story';
+import { getRetentionCutoff } from '../stories/story';
 import type { Article } from './article';
 import { identifyOutlet } from './identify-outlet';
 import { normalizeUrl } from './normalize-url';
 
-/** At 3 bytes per UTF-16 code unit, this is below PostgreSQL's 2,704-byte limit for a btree key. */
 const MAX_TITLE_LENGTH = 600;
 const MAX_OUTLET_NAME_LENGTH = 253;
 const MAX_HOSTNAME_LENGTH = 253;
@@ -71,8 +69,7 @@ export function prepareArticle(record: unknown, now: Date): PreparedArticle {
   if (url === null || outlet === null) return dropRecord('invalid');
 
   const publishedAt = parsePublishedAt(fields.date, now);
-  const ageDays = (now.getTime() - publishedAt.getTime()) / millisecondsInDay;
-  if (ageDays > STORY_RETENTION_DAYS) return dropRecord('expired');
+  if (publishedAt < getRetentionCutoff(now)) return dropRecord('expired');
 
   const amount = extractAmount(headline);
   return {

@@ -1,7 +1,5 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
 import type { Article } from '../articles/article';
-import { STORY_RETENTION_DAYS } from '../stories/story';
+import { getRetentionCutoff } from '../stories/story';
 import { EventIndex } from './events/event-index';
 import type { IndexedArticle, IndexedStory } from './indexed-story';
 import { hashHeadline, type HashedHeadline } from './near-duplicates/hash-headline';
@@ -68,7 +66,7 @@ export class StoryIndex {
 
   /** Removes each story published more than 30 days before `now`, with all of its articles. */
   evictExpiredStories(now: Date): void {
-    const cutoffTime = now.getTime() - STORY_RETENTION_DAYS * millisecondsInDay;
+    const cutoffTime = getRetentionCutoff(now).getTime();
     if (this.#earliestTime >= cutoffTime) return;
 
     const expiredStories: IndexedStory[] = [];

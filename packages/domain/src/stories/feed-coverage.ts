@@ -1,5 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
+import { getEpochDay } from '../time/epoch-day';
 import type { Feed } from './feed';
 
 const STALE_NEWS_AGE_MS = 2 * millisecondsInHour;
@@ -31,8 +32,7 @@ export function listMissedDates(previousFeed: Feed, nextFeed: Feed): string[] {
   const gapEndTime = getCoveredInterval(nextFeed)?.start.getTime();
   if (gapEndTime === undefined || gapEndTime <= gapStartTime) return [];
 
-  const dateCount =
-    Math.floor(gapEndTime / millisecondsInDay) - Math.floor(gapStartTime / millisecondsInDay) + 1;
+  const dateCount = getEpochDay(gapEndTime) - getEpochDay(gapStartTime) + 1;
   return Array.from({ length: Math.min(dateCount, MAX_MISSED_DATE_COUNT) }, (_, dayOffset) =>
     new Date(gapEndTime - dayOffset * millisecondsInDay).toISOString().slice(0, 10),
   );

@@ -1,8 +1,14 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 
 import { CATEGORY_KEYS } from '../categories/category';
 
 export const STORY_RETENTION_DAYS = 30;
+
+/** Returns the earliest `publishedAt` that is accepted, indexed and stored at `now`. */
+export function getRetentionCutoff(now: Date): Date {
+  return new Date(now.getTime() - STORY_RETENTION_DAYS * millisecondsInDay);
+}
 
 const storySourceSchema = z.object({
   name: z.string(),

@@ -1,5 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
-
+import { getEpochDay } from '../../time/epoch-day';
 import { isWithinMergeWindow, type IndexedHeadline, type IndexedStory } from '../indexed-story';
 import { PostingIndex, type Partition, type Posting } from '../posting-index';
 import type { HeadlineProfile } from '../profiles/headline-profile';
@@ -31,14 +30,10 @@ function createPosting(
   const { profiles } = headline.story;
   const earlierKeys = profiles.slice(0, profiles.indexOf(profile)).flatMap(listKeys);
   return {
-    partitionId: getUtcDay(headline.publishedTime),
+    partitionId: getEpochDay(headline.publishedTime),
     keys: listKeys(profile).filter((key) => !earlierKeys.includes(key)),
     entry: headline,
   };
-}
-
-function getUtcDay(time: number): number {
-  return Math.floor(time / millisecondsInDay);
 }
 
 /** Finds the story that reports the same event as a differently worded headline. */
@@ -72,7 +67,7 @@ export class EventIndex {
   }
 
   #listDays(publishedTime: number, dayOffsets: number[]): Partition<number, IndexedHeadline>[] {
-    const day = getUtcDay(publishedTime);
+    const day = getEpochDay(publishedTime);
     return this.#postings.listPartitions(dayOffsets.map((offset) => day + offset));
   }
 
