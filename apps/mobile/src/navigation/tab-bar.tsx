@@ -3,7 +3,7 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useUnreadStoryCount } from '../features/watches/use-watch-activity';
+import { countUnreadStories, useWatchActivity } from '../features/watches/use-watch-activity';
 import { useLayout } from '../hooks/use-layout';
 import { playHaptic } from '../ui/haptics';
 import { Icon } from '../ui/icon';
@@ -23,7 +23,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const styles = useStyles();
   const { listPaneWidth } = useLayout();
   const { bottomOffset } = useTabBarOffsets();
-  const unreadStoryCount = useUnreadStoryCount();
+  const unreadStoryCount = countUnreadStories(useWatchActivity());
 
   function selectTab(tabIndex: number): void {
     const route = state.routes[tabIndex];

@@ -26,6 +26,6 @@ export function useWatchActivity(): WatchActivity[] {
 }
 
 /** Counts a story once, even if several watches match it. */
-export function useUnreadStoryCount(): number {
-  return new Set(useWatchActivity().flatMap((activity) => activity.unreadStoryIds)).size;
+export function countUnreadStories(activities: readonly WatchActivity[]): number {
+  return new Set(activities.flatMap((activity) => activity.unreadStoryIds)).size;
 }

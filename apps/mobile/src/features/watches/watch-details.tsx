@@ -1,6 +1,5 @@
 import { groupBy } from '@dollar-docket/domain/collections/group-by';
 import type { Story } from '@dollar-docket/domain/stories/story';
-import { createWatchMatcher } from '@dollar-docket/domain/watches/match-watch';
 import { listUnreadMatches } from '@dollar-docket/domain/watches/watch-matches';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -23,6 +22,7 @@ import { StorySplitView } from '../story/story-split-view';
 import { confirmWatchDeletion } from './confirm-watch-deletion';
 import { openWatchForm } from './open-watch-form';
 import type { WatchActivity } from './use-watch-activity';
+import { getWatchMatcher } from './use-watches';
 import { describeWatch } from './watch-labels';
 import { markWatchViewed } from './watch-store';
 
@@ -41,7 +41,7 @@ export function WatchDetails({
   const [isScrolled, onScroll] = useIsScrolled();
   const matches = useFrozenValue(latestMatches, isScrolled);
   const stories = matches.map((match) => match.story);
-  const matchStory = createWatchMatcher(watch);
+  const matchStory = getWatchMatcher(watch);
 
   // Rows keep their "New" tag for the whole visit, although the watch is marked as viewed at once.
   const [lastViewedAt] = useState(watch.lastViewedAt);

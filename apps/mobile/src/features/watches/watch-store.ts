@@ -20,10 +20,14 @@ function storeMatches(
   matchedAt: string,
 ): Promise<void> {
   return watchMatches.update((records) =>
-    targetWatches.map((watch) => [
-      watch.id,
-      mergeWatchMatches(watch, records.get(watch.id) ?? [], stories, matchedAt),
-    ]),
+    targetWatches.flatMap((watch) => {
+      const storedMatches = records.get(watch.id) ?? [];
+      const matches = mergeWatchMatches(watch, storedMatches, stories, matchedAt);
+      const isUnchanged =
+        matches.length === storedMatches.length &&
+        matches.every((match, index) => match.story === storedMatches[index]?.story);
+      return isUnchanged ? [] : [[watch.id, matches] as const];
+    }),
   );
 }
 

@@ -1,6 +1,5 @@
 import { sortByTime } from '@dollar-docket/domain/stories/ranking';
 import type { Story } from '@dollar-docket/domain/stories/story';
-import { createWatchMatcher } from '@dollar-docket/domain/watches/match-watch';
 import { MAX_WATCH_COUNT } from '@dollar-docket/domain/watches/watch';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +17,8 @@ import { StoryList } from '../story/story-list';
 import type { StoryRowProps } from '../story/story-row';
 import { StorySplitView } from '../story/story-split-view';
 import { openWatchForm } from './open-watch-form';
-import { useUnreadStoryCount, useWatchActivity, type WatchActivity } from './use-watch-activity';
+import { countUnreadStories, useWatchActivity, type WatchActivity } from './use-watch-activity';
+import { getWatchMatcher } from './use-watches';
 import { WatchList } from './watch-list';
 
 const LATEST_MATCH_COUNT = 20;
@@ -35,7 +35,7 @@ function addWatch(): void {
 
 export function WatchesScreen(): ReactElement {
   const activities = useWatchActivity();
-  const unreadStoryCount = useUnreadStoryCount();
+  const unreadStoryCount = countUnreadStories(activities);
   const latestStories = useMemo(() => listLatestMatches(activities), [activities]);
   const [isScrolled, onScroll] = useIsScrolled();
   // A sync changes these rows only by adding unread stories.
@@ -46,7 +46,7 @@ export function WatchesScreen(): ReactElement {
 
   function getRowProps(story: Story): Omit<StoryRowProps, 'story'> {
     return {
-      source: activities.map(({ watch }) => createWatchMatcher(watch)(story)).find(Boolean),
+      source: activities.map(({ watch }) => getWatchMatcher(watch)(story)).find(Boolean),
       isUnread: activities.some(({ unreadStoryIds }) => unreadStoryIds.includes(story.id)),
     };
   }
