@@ -2,12 +2,10 @@ import { CATEGORIES, type CategoryKey } from '@dollar-docket/domain/categories/c
 import type { Insights } from '@dollar-docket/domain/insights/calculate-insights';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { AppText } from '../../ui/app-text';
 import { CATEGORY_ICONS, getCategoryColor } from '../../ui/category-appearance';
 import { Section } from '../../ui/section';
-import { Touchable } from '../../ui/touchable';
+import { TextButton } from '../../ui/text-button';
 import { selectCategory } from '../feed/feed-view-store';
 import { CountBars } from './count-bars';
 
@@ -32,11 +30,10 @@ export function CategoryPanel({
       title="By category"
       trailing={
         categoryCounts.length > COLLAPSED_CATEGORY_COUNT && (
-          <Touchable onPress={() => setIsExpanded(!isExpanded)} style={styles.toggle}>
-            <AppText variant="callout" weight="600" color="amountText">
-              {isExpanded ? 'Show fewer' : `Show all ${categoryCounts.length}`}
-            </AppText>
-          </Touchable>
+          <TextButton
+            label={isExpanded ? 'Show fewer' : `Show all ${categoryCounts.length}`}
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
         )
       }
     >
@@ -53,5 +50,3 @@ export function CategoryPanel({
     </Section>
   );
 }
-
-const styles = StyleSheet.create({ toggle: { justifyContent: 'center' } });

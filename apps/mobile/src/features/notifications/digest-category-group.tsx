@@ -12,9 +12,9 @@ import { CATEGORY_ICONS, getCategoryColor } from '../../ui/category-appearance';
 import { ChoiceRow } from '../../ui/choice-row';
 import { playHaptic } from '../../ui/haptics';
 import { RowGroup } from '../../ui/row-group';
+import { TextButton } from '../../ui/text-button';
 import { SPACING } from '../../ui/theme/tokens';
 import { showSaveFailure } from '../../ui/toast-store';
-import { Touchable } from '../../ui/touchable';
 import { digestSettings, setCategoriesSelected } from './digest-settings';
 
 export function DigestCategoryGroup({ group }: { group: CategoryGroupKey }): ReactElement {
@@ -34,15 +34,11 @@ export function DigestCategoryGroup({ group }: { group: CategoryGroupKey }): Rea
         <AppText variant="overline" color="textSecondary" role="heading" style={styles.title}>
           {CATEGORY_GROUP_LABELS[group]}
         </AppText>
-        <Touchable
+        <TextButton
+          label={actionLabel}
           aria-label={`${actionLabel}: ${CATEGORY_GROUP_LABELS[group]}`}
           onPress={toggleGroup}
-          style={styles.action}
-        >
-          <AppText variant="callout" weight="600" color="amountText">
-            {actionLabel}
-          </AppText>
-        </Touchable>
+        />
       </View>
       <RowGroup>
         {categories.map((category) => {
@@ -74,5 +70,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
   },
   title: { flex: 1 },
-  action: { alignItems: 'flex-end', justifyContent: 'center' },
 });
